@@ -1,0 +1,27 @@
+import * as z from 'zod';
+import { isInRange } from './limits.js';
+import { describeRange } from './numbers/formatting.js';
+
+export function createNumberSchema(range) {
+  return z.number().refine((value) => isInRange(value, range), `must be ${describeRange(range)}`);
+}
+
+/** Makes a field nullable and optional; an absent field parses as null. */
+export function makeOptional(schema) {
+  return schema.nullable().default(null);
+}
+
+/** Identifiers are used in storage keys and URLs. The app generates UUIDs. */
+export const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/, 'must be a UUID');
+
+export const timestampSchema = z.iso.datetime({ offset: true });
+
+/**
+ * Returns the first issue of a ZodError.
+ *
+ * @example getFirstIssue(error) // { field: 'rows.3.tpc', message: 'TPC must be positive' }
+ */
+export function getFirstIssue(error) {
+  const [{ path, message }] = error.issues;
+  return { field: path.join('.'), message };
+}
