@@ -1,0 +1,184 @@
+import isEqual from 'fast-deep-equal';
+import { RANGES } from '../../limits.js';
+import { HYDRO_COLUMN_NAMES } from '../../table/columns.js';
+import { calculateFiniteMedian } from '../sampling.js';
+import { classifyHeader } from './headers.js';
+import {
+  calculateImmersionRatio,
+  estimateLength,
+  isBetween,
+  isCoefficientLike,
+  isKbLike,
+  isKmLike,
+  isLcbOf,
+  isMtcLike,
+  isNearHalfLength,
+  isNearMidships,
+  sampleValues,
+} from './physics.js';
+import { UNITS_PER_METRE } from './units.js';
+
+/**
+ * @typedef {object} SourceColumn A column of a file or a photograph.
+ * @property {string} header All header lines joined by spaces, units included; '' if there is none.
+ * @property {(number|null)[]} values One per row, null if unreadable. All columns have the same
+ *   rows, in any order.
+ * @property {boolean} [hasDirectionLetters] The cells carry F/A letters; `values` are + forward.
+ *
+ * @typedef {{ draft: number, displacement: number, tpc: number, lcf: number, mtc: number }}
+ *   ColumnChoice Indexes into the source columns.
+ */
+
+/** Admits a fresh-water TPC beside a salt-water displacement, which differ by 2.5%. */
+const MAX_IMMERSION_ERROR = 0.06;
+const MAX_KEEL_THICKNESS = RANGES.keelThickness.max / 1000;
+const TANK_WORDS = /sounding|ullage/i;
+
+function describeColumn({ header, values }, index) {
+  const sample = sampleValues(values);
+  return { ...classifyHeader(header), index, sample, median: calculateFiniteMedian(sample) };
+}
+
+function isNamed(column, name) {
+  return column.kind === name || (name === 'draft' && column.isDraftSymbol);
+}
+
+function keepHighest(items, getScore) {
+  const highest = items.reduce((max, item) => Math.max(max, getScore(item)), -Infinity);
+  return items.filter((item) => getScore(item) === highest);
+}
+
+/** A header whose only legible part is "EXT" outranks "DRAFT MLD", but not a plain "DRAFT". */
+function scoreHeader(column, name) {
+  return (isNamed(column, name) ? 3 : 0) + 2 * column.preference;
+}
+
+function findNamed(columns, name) {
+  const named = columns.filter((column) => isNamed(column, name));
+  // Two LCF columns give the same position from two origins, so either will do.
+  return name === 'lcf' ? named.slice(0, 1) : keepHighest(named, ({ preference }) => preference);
+}
+
+/** Lists every draft, displacement and TPC for which displacement rises by 100 × TPC per metre. */
+function findImmersionFits(columns) {
+  const findEligible = (name) => columns.filter(({ kind }) => kind === name || kind === null);
+  const fits = [];
+  for (const draft of findEligible('draft')) {
+    const scales = (isNamed(draft, 'draft') ? Object.values(UNITS_PER_METRE) : [1]).filter(
+      (scale) => isBetween(draft.median / scale, 0, RANGES.tableDraft.max),
+    );
+    if (scales.length === 0) continue;
+    for (const displacement of findEligible('displacement')) {
+      for (const tpc of findEligible('tpc')) {
+        if (draft === displacement || draft === tpc || displacement.median <= tpc.median) continue;
+        const ratio = calculateImmersionRatio({
+          draft: draft.sample,
+          displacement: displacement.sample,
+          tpc: tpc.sample,
+        });
+        for (const scale of scales) {
+          const error = Math.abs(ratio * scale - 1);
+          if (error < MAX_IMMERSION_ERROR) fits.push({ draft, displacement, tpc, scale, error });
+        }
+      }
+    }
+  }
+  return fits;
+}
+
+/** Without headers, extreme and salt-water values are recognised by being the largest. */
+function findFittingCandidates(fits, name) {
+  const bestFits = keepHighest(fits, (fit) => scoreHeader(fit[name], name));
+  bestFits.sort((first, second) =>
+    name === 'tpc' ? first.error - second.error : second[name].median - first[name].median,
+  );
+  const [best, ...others] = new Set(bestFits.map((fit) => fit[name]));
+  const isRival = (other) =>
+    name === 'draft' ? best.median - other.median > MAX_KEEL_THICKNESS : other.kind === name;
+  return [best, ...others.filter(isRival)];
+}
+
+function findLcfByValues(columns, hull) {
+  const positions = columns.filter(
+    ({ sample }) => isNearMidships(sample, hull.length) || isNearHalfLength(sample, hull.length),
+  );
+  const varying = positions.filter(({ sample }) => !isCoefficientLike(sample, hull));
+  const pairedWithLcb = varying.filter((lcf) =>
+    varying.some((lcb) => lcb !== lcf && isLcbOf(lcb.sample, lcf.sample, hull)),
+  );
+  if (pairedWithLcb.length > 0) return pairedWithLcb;
+  return (positions.length > 1 ? varying : positions).filter(
+    ({ sample }) => !isKbLike(sample, hull) && !isKmLike(sample, hull),
+  );
+}
+
+/** Returns the equally plausible columns for each HydroRow key, the most likely first. */
+function findCandidates(columns, fits, lbp) {
+  const candidates = Object.fromEntries(
+    HYDRO_COLUMN_NAMES.map((name) => [name, findNamed(columns, name)]),
+  );
+  if (fits.length === 0) return candidates;
+
+  let remainingFits = fits;
+  for (const name of ['displacement', 'tpc', 'draft']) {
+    candidates[name] = findFittingCandidates(remainingFits, name);
+    remainingFits = remainingFits.filter((fit) => fit[name] === candidates[name][0]);
+  }
+  const [{ draft, displacement, tpc, scale }] = remainingFits;
+  const hull = {
+    draft: draft.sample.map((value) => value / scale),
+    displacement: displacement.sample,
+    tpc: tpc.sample,
+    length: lbp ?? estimateLength(tpc.sample),
+  };
+  const fitted = fits
+    .filter((fit) => fit.tpc === tpc)
+    .flatMap((fit) => [fit.draft, fit.displacement, fit.tpc]);
+  const unidentified = columns.filter((column) => !column.kind && !fitted.includes(column));
+  if (candidates.mtc.length === 0) {
+    candidates.mtc = unidentified.filter(({ sample }) => isMtcLike(sample, hull));
+  }
+  if (candidates.lcf.length === 0) {
+    const remaining = unidentified.filter((column) => column !== candidates.mtc[0]);
+    candidates.lcf = findLcfByValues(remaining, hull);
+  }
+  return candidates;
+}
+
+/**
+ * Identifies the five hydrostatic columns from their headers and from physics. A sample of about
+ * six rows is enough; spread it over the page. Pass side-by-side blocks one at a time, or stacked.
+ *
+ * @param {SourceColumn[]} sourceColumns
+ * @param {{ notes?: string, lbp?: number|null }} [context] `notes` is the text around the table,
+ *   with its lines separated by '\n'.
+ * @returns {{ status: 'chosen'|'ambiguous'|'missing'|'notHydrostatic',
+ *   columnChoice: ColumnChoice|null, unresolved: string[] }} `unresolved` lists the HydroRow keys
+ *   that are ambiguous or missing. When 'ambiguous', `columnChoice` is a guess for those keys;
+ *   when 'missing' or 'notHydrostatic', it is null.
+ */
+export function chooseColumns(sourceColumns, { notes = '', lbp = null } = {}) {
+  const columns = sourceColumns
+    .map(describeColumn)
+    .filter(({ median, isImperial }) => !Number.isNaN(median) && !isImperial);
+  const fits = findImmersionFits(columns);
+  const candidates = findCandidates(columns, fits, lbp);
+
+  const missing = HYDRO_COLUMN_NAMES.filter((name) => candidates[name].length === 0);
+  if (missing.length > 0) {
+    const text = [notes, ...sourceColumns.map(({ header }) => header)].join('\n');
+    const isHydrostatic = !TANK_WORDS.test(text) && missing.length <= 3;
+    const status = isHydrostatic ? 'missing' : 'notHydrostatic';
+    return { status, columnChoice: null, unresolved: missing };
+  }
+  const unresolved = HYDRO_COLUMN_NAMES.filter((name) =>
+    candidates[name].some(({ sample }) => !isEqual(sample, candidates[name][0].sample)),
+  );
+  return {
+    status: unresolved.length > 0 ? 'ambiguous' : 'chosen',
+    columnChoice: Object.fromEntries(
+      HYDRO_COLUMN_NAMES.map((name) => [name, candidates[name][0].index]),
+    ),
+    unresolved,
+  };
+}
