@@ -1,12 +1,6 @@
 import { getFirstIssue, hasSameVesselContent, isValidImo, vesselSchema } from '@quartermean/core';
 import { VesselApiError } from '../frontend/src/services/vesselApiError.js';
-import { recognitionSchema } from '../frontend/src/services/vesselApiSchemas.js';
-
-const DEFAULT_RECOGNISED_ROWS = [
-  { draft: 5, displacement: 10000, tpc: 20.1, lcf: -1.2, mtc: 150.3 },
-  { draft: 5.5, displacement: 11010, tpc: 20.3, lcf: -1.4, mtc: 153.1 },
-  { draft: 6, displacement: 12030, tpc: 20.5, lcf: -1.6, mtc: 155.9 },
-];
+import { buildRecognitionResult } from './fakeRecogniser.js';
 
 const cloneJson = (value) => JSON.parse(JSON.stringify(value));
 
@@ -29,10 +23,7 @@ function summariseRevision({ revision, publishedAt, name, rows }) {
  * An in-memory VesselApi. Each of `vessels` is published in order, so a repeated IMO number
  * becomes a further revision. `setAvailable(false)` makes every call 'unavailable'.
  */
-export function createFakeVesselApi({
-  vessels = [],
-  recognisedRows = DEFAULT_RECOGNISED_ROWS,
-} = {}) {
+export function createFakeVesselApi({ vessels = [], recognisedRows } = {}) {
   const revisionsByImo = new Map();
   let isAvailable = true;
 
@@ -104,7 +95,7 @@ export function createFakeVesselApi({
     async recogniseTable(_image, { signal, onUploadProgress } = {}) {
       checkConnection(signal);
       onUploadProgress?.(1);
-      return recognitionSchema.parse({ rows: recognisedRows });
+      return cloneJson(buildRecognitionResult(recognisedRows));
     },
 
     setAvailable(value) {
