@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 500;
+const POLL_INTERVAL_MS = 250;
 
 /** Polls the async `predicate` until it resolves to true. A rejection counts as false. */
 export async function waitUntil(predicate) {
