@@ -7,3 +7,8 @@ export {
   detectLcfConvention,
   suggestLcfConvention,
 } from './lcf/conventions.js';
+export { readTable } from './readTable.js';
+export { auditTankTable } from './tank/auditTankTable.js';
+export { createCalibration } from './tank/createCalibration.js';
+export { readTankTable } from './tank/readTankTable.js';
+export { writeTableCsv } from './writeTableCsv.js';

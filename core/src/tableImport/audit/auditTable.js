@@ -1,6 +1,6 @@
 import { roundToDecimals } from '../../numbers/rounding.js';
-import { calculateMedian } from '../../numbers/statistics.js';
 import { HYDRO_COLUMN_NAMES } from '../../table/columns.js';
+import { isHole } from '../../table/coverage.js';
 import { calculateFiniteMedian, sampleEvenly } from '../sampling.js';
 import { findCurveDoubts } from './curveDoubts.js';
 import { calculateExpectedRise, findDisplacementDoubts } from './displacementDoubts.js';
@@ -31,12 +31,10 @@ function measureProfile(rows) {
 }
 
 function splitAtHoles(rows) {
-  const widths = rows.slice(1).map((row, index) => row.draft - rows[index].draft);
-  const limit = Math.max(1, 10 * calculateMedian(widths)) + 1e-9;
-  const sections = [[rows[0]]];
-  widths.forEach((width, index) => {
-    if (width > limit) sections.push([]);
-    sections[sections.length - 1].push(rows[index + 1]);
+  const sections = [];
+  rows.forEach((row, index) => {
+    if (index === 0 || isHole(rows, rows[index - 1], row)) sections.push([]);
+    sections.at(-1).push(row);
   });
   return sections;
 }

@@ -25,7 +25,7 @@ function inspectCurve(rows, drafts, column, { resolution }) {
     const width = drafts[step + 1] - drafts[step];
     const relativeWidth = width > 0 ? width / drafts[step + 1] : 0;
     const widening = 1 + CURVATURE_FACTOR * width ** 2 + BILGE_FACTOR * relativeWidth ** 2;
-    return getBaseTolerance(Math.min(values[step], values[step + 1])) * widening;
+    return getBaseTolerance(Math.max(values[step], values[step + 1])) * widening;
   });
   return { column, steps, ...findOutliers(steps) };
 }

@@ -25,6 +25,7 @@ export function measureCurveSteps(positions, values, resolution, getTolerance) {
 
   const residuals = new Float64Array(stepCount);
   const tolerances = new Float64Array(stepCount);
+  const endTolerances = new Float64Array(stepCount);
   for (let step = 0; step < stepCount; step += 1) {
     const width = widths[step];
     tolerances[step] = Math.max(getTolerance(step), 1.5 * resolution);
@@ -47,6 +48,8 @@ export function measureCurveSteps(positions, values, resolution, getTolerance) {
     const scatterError = SCATTER_FACTOR[isEnd ? 'end' : 'interior'] * scatter * width;
     residuals[step] = values[step + 1] - values[step] - slope * width;
     tolerances[step] = Math.max(tolerances[step], scatterError) + Math.max(roundingError, 0);
+    // A real curve may level off completely at its end.
+    endTolerances[step] = Math.max(tolerances[step], Math.abs(slope) * width);
   }
-  return { residuals, tolerances };
+  return { residuals, tolerances, endTolerances };
 }

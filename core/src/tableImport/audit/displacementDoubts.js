@@ -32,12 +32,11 @@ export function measureDisplacementSteps(rows, { precisions, tpcBias }) {
     residuals[step] = rise - tpcBias * calculateExpectedRise(from, to);
     tolerances[step] = calculateRiseTolerance(from, to, precisions);
   }
-  return { residuals, tolerances };
+  return { residuals, tolerances, endTolerances: tolerances };
 }
 
 /**
- * Checks each displacement step against TPC. Where the steps on both sides of a row are out in the
- * same direction, the row's TPC is the cause.
+ * Checks each displacement step against TPC.
  *
  * @returns {{ index: number, column: string, expected: number, reason: string }[]}
  */

@@ -33,8 +33,10 @@ function measureMisfit(row, draft, soundRows) {
   );
 }
 
-function isEvenlySpaced(drafts) {
-  const [first, second, third] = [...drafts].sort((left, right) => left - right);
+function isEvenlySpaced(draft, [lower, upper]) {
+  const [first, second, third] = [draft, lower.draft, upper.draft].sort(
+    (left, right) => left - right,
+  );
   return Math.abs(first + third - 2 * second) < DRAFT_EPSILON;
 }
 
@@ -53,10 +55,12 @@ function findImpliedDraft(row, soundRows, { precisions, tpcBias }) {
 
   const statedMisfit = measureMisfit(row, row.draft, soundRows);
   const impliedMisfit = measureMisfit(row, draft, soundRows);
-  // A draft that fills a gap in an even series needs only no evidence against it.
-  const isSupported = isEvenlySpaced([lower.draft, draft, upper.draft])
-    ? impliedMisfit < statedMisfit + 1
-    : statedMisfit > 1 && impliedMisfit < statedMisfit / 4;
+  const statedNeighbours = findEnclosingRows(soundRows, 'draft', row.draft);
+  // A draft that restores an even series needs only no evidence against it.
+  const isSupported =
+    isEvenlySpaced(draft, [lower, upper]) && !isEvenlySpaced(row.draft, statedNeighbours)
+      ? impliedMisfit < statedMisfit + 1
+      : statedMisfit > 1 && impliedMisfit < statedMisfit / 4;
   return isSupported ? draft : null;
 }
 

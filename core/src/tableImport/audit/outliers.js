@@ -1,6 +1,9 @@
 /**
- * @typedef {{ residuals: Float64Array, tolerances: Float64Array }} Steps Entry i describes the step
- *   from value i to value i + 1: its actual change minus its expected change, and the limit of that.
+ * @typedef {object} Steps Entry i describes the step from value i to value i + 1.
+ * @property {Float64Array} residuals The actual change minus the expected change.
+ * @property {Float64Array} tolerances The largest residual that is no evidence of an error.
+ * @property {Float64Array} endTolerances The same near an end, where a bend in the curve cannot be
+ *   told from an error by what follows it.
  */
 
 /** The longest run of wrong values that is traced back to the curve. */
@@ -48,7 +51,7 @@ function traceRun({ residuals, tolerances }, anchor, direction) {
 }
 
 function scanFrom(steps, trustedIndex, direction, { outliers, shifts }) {
-  const { residuals, tolerances } = steps;
+  const { residuals, tolerances, endTolerances } = steps;
   const endIndex = direction > 0 ? residuals.length : 0;
   let anchor = trustedIndex;
   while (anchor !== endIndex) {
@@ -61,16 +64,16 @@ function scanFrom(steps, trustedIndex, direction, { outliers, shifts }) {
     const runLength = run.findIndex(({ isOnCurve }) => isOnCurve);
     const isEndRun =
       run.length <= MAX_END_RUN &&
-      run.every(({ error, tolerance }) => Math.abs(error) > END_TOLERANCE_FACTOR * tolerance);
+      run.every(({ error }) => Math.abs(error) > END_TOLERANCE_FACTOR * endTolerances[step]);
     if (runLength > 0) {
       const drift = run[runLength].error / (runLength + 1);
       run.slice(0, runLength).forEach(({ index, error, tolerance }, offset) => {
         const netError = error - drift * (offset + 1);
-        if (Math.abs(netError) > tolerance) outliers.push({ index, error: netError, isEnd: false });
+        if (Math.abs(netError) > tolerance) outliers.push({ index, error: netError });
       });
       anchor = run[runLength].index;
     } else if (isEndRun) {
-      outliers.push(...run.map(({ index, error }) => ({ index, error, isEnd: true })));
+      outliers.push(...run.map(({ index, error }) => ({ index, error })));
       anchor = endIndex;
     } else {
       shifts.push({ index: run[0].index, error: run[0].error, step });
@@ -85,7 +88,7 @@ function scanFrom(steps, trustedIndex, direction, { outliers, shifts }) {
  * nothing cancels. `error` is the value minus its expected value.
  *
  * @param {Steps} steps
- * @returns {{ outliers: { index: number, error: number, isEnd: boolean }[],
+ * @returns {{ outliers: { index: number, error: number }[],
  *   shifts: { index: number, error: number, step: number }[] }}
  */
 export function findOutliers(steps) {

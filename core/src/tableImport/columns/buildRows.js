@@ -1,15 +1,21 @@
-import { roundToDecimals } from '../../numbers/rounding.js';
 import { HYDRO_COLUMN_NAMES } from '../../table/columns.js';
 import { convertPrintedLcf, detectLcfConvention } from '../lcf/conventions.js';
-import { estimateLength, hasMtcMagnitude, sampleValues } from './physics.js';
-import { UNITS_PER_METRE, detectDraftUnit } from './units.js';
-
-const QUOTIENT_DECIMALS = 8;
-
-function divideValue(value, divisor) {
-  if (value == null) return null;
-  return divisor === 1 ? value : roundToDecimals(value / divisor, QUOTIENT_DECIMALS);
-}
+import { isFromForwardPerpendicular } from '../signNotes.js';
+import {
+  MAX_IMMERSION_ERROR,
+  calculateImmersionRatio,
+  estimateLength,
+  hasMtcMagnitude,
+  isNearMidships,
+  sampleValues,
+} from './physics.js';
+import {
+  UNITS_PER_METRE,
+  detectDraftUnit,
+  detectLcfUnit,
+  divideValue,
+  isMomentPerMetre,
+} from './units.js';
 
 /**
  * Builds one row per source row, in source order, with null for an unreadable cell. Converts drafts
@@ -32,20 +38,37 @@ export function buildRows(columns, columnChoice, { notes = '', lbp = null } = {}
     length: estimateLength(sampleValues(tpc.values)),
   };
   const draftUnit = detectDraftUnit(draft.header, hull);
-  const isMtcPerMetre = hasMtcMagnitude(sampleValues(mtc.values), hull, 100);
-  const lcfPrinted = detectLcfConvention(lcf, { notes, lbp });
+  const lcfUnit = detectLcfUnit(lcf);
+  const mtcDivisor = isMomentPerMetre(mtc, hull) ? 100 : 1;
+  const lcfValues = lcf.values.map((value) => divideValue(value, UNITS_PER_METRE[lcfUnit]));
+  const lcfPrinted = detectLcfConvention(
+    { ...lcf, values: lcfValues },
+    { notes, lbp, estimatedLength: hull.length },
+  );
 
-  const rows = draft.values.map((printedDraft, index) => ({
-    draft: divideValue(printedDraft, UNITS_PER_METRE[draftUnit]),
+  const rows = lcfValues.map((lcfAsPrinted, index) => ({
+    draft: divideValue(draft.values[index], UNITS_PER_METRE[draftUnit]),
     displacement: displacement.values[index],
     tpc: tpc.values[index],
-    lcf: lcfPrinted ? convertPrintedLcf(lcf.values[index], lcfPrinted, lbp) : lcf.values[index],
-    mtc: divideValue(mtc.values[index], isMtcPerMetre ? 100 : 1),
-    lcfAsPrinted: lcf.values[index],
+    lcf: lcfPrinted ? convertPrintedLcf(lcfAsPrinted, lcfPrinted, lbp) : lcfAsPrinted,
+    mtc: divideValue(mtc.values[index], mtcDivisor),
+    lcfAsPrinted,
   }));
 
-  const notices = [];
-  if (draftUnit !== 'm') notices.push(`Drafts were converted from ${draftUnit} to metres.`);
-  if (isMtcPerMetre) notices.push('The moment to trim is per metre, so it was divided by 100.');
+  const immersionError = Math.abs(calculateImmersionRatio(hull) * UNITS_PER_METRE[draftUnit] - 1);
+  const isFromFp =
+    isFromForwardPerpendicular(`${lcf.header}\n${notes}`) &&
+    !isNearMidships(sampleValues(lcfValues), hull.length);
+  const notices = [
+    draftUnit !== 'm' && `Drafts were converted from ${draftUnit} to metres.`,
+    lcfUnit !== 'm' && `The LCF was converted from ${lcfUnit} to metres.`,
+    mtcDivisor > 1 && 'The moment to trim is per metre, so it was divided by 100.',
+    immersionError > MAX_IMMERSION_ERROR &&
+      'Displacement does not rise by 100 × TPC per metre. Check the columns and their units.',
+    !hasMtcMagnitude(sampleValues(mtc.values), hull, mtcDivisor) &&
+      'MTC is unusual for a ship with this TPC. Check that it is in t·m/cm.',
+    isFromFp &&
+      'The LCF is from the forward perpendicular. Convert it before you import the table.',
+  ].filter(Boolean);
   return { rows, lcfPrinted, notices };
 }

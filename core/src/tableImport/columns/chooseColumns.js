@@ -1,11 +1,13 @@
 import isEqual from 'fast-deep-equal';
-import { RANGES } from '../../limits.js';
+import { RANGES, isInRange } from '../../limits.js';
 import { HYDRO_COLUMN_NAMES } from '../../table/columns.js';
 import { calculateFiniteMedian } from '../sampling.js';
 import { classifyHeader } from './headers.js';
 import {
+  MAX_IMMERSION_ERROR,
   calculateImmersionRatio,
   estimateLength,
+  hasHullFullness,
   isBetween,
   isCoefficientLike,
   isKbLike,
@@ -29,8 +31,6 @@ import { UNITS_PER_METRE } from './units.js';
  *   ColumnChoice Indexes into the source columns.
  */
 
-/** Admits a fresh-water TPC beside a salt-water displacement, which differ by 2.5%. */
-const MAX_IMMERSION_ERROR = 0.06;
 const MAX_KEEL_THICKNESS = RANGES.keelThickness.max / 1000;
 const TANK_WORDS = /sounding|ullage/i;
 
@@ -59,38 +59,48 @@ function findNamed(columns, name) {
   return name === 'lcf' ? named.slice(0, 1) : keepHighest(named, ({ preference }) => preference);
 }
 
+/** Returns the column's sample in metres for each unit that it may be in. */
+function listDraftSamples(column) {
+  return (isNamed(column, 'draft') ? Object.values(UNITS_PER_METRE) : [1])
+    .filter((scale) => isBetween(column.median / scale, 0, RANGES.tableDraft.max))
+    .map((scale) => column.sample.map((value) => value / scale));
+}
+
 /** Lists every draft, displacement and TPC for which displacement rises by 100 × TPC per metre. */
 function findImmersionFits(columns) {
   const findEligible = (name) => columns.filter(({ kind }) => kind === name || kind === null);
+  const pairs = findEligible('displacement').flatMap((displacement) =>
+    findEligible('tpc')
+      .filter((tpc) => isInRange(tpc.median, RANGES.tpc) && tpc.median < displacement.median)
+      .map((tpc) => ({ displacement, tpc })),
+  );
   const fits = [];
   for (const draft of findEligible('draft')) {
-    const scales = (isNamed(draft, 'draft') ? Object.values(UNITS_PER_METRE) : [1]).filter(
-      (scale) => isBetween(draft.median / scale, 0, RANGES.tableDraft.max),
-    );
-    if (scales.length === 0) continue;
-    for (const displacement of findEligible('displacement')) {
-      for (const tpc of findEligible('tpc')) {
-        if (draft === displacement || draft === tpc || displacement.median <= tpc.median) continue;
-        const ratio = calculateImmersionRatio({
-          draft: draft.sample,
-          displacement: displacement.sample,
-          tpc: tpc.sample,
-        });
-        for (const scale of scales) {
-          const error = Math.abs(ratio * scale - 1);
-          if (error < MAX_IMMERSION_ERROR) fits.push({ draft, displacement, tpc, scale, error });
-        }
+    for (const drafts of listDraftSamples(draft)) {
+      for (const { displacement, tpc } of pairs) {
+        if (draft === displacement || draft === tpc) continue;
+        const samples = { draft: drafts, displacement: displacement.sample, tpc: tpc.sample };
+        if (!displacement.kind && !hasHullFullness(samples)) continue;
+        const error = Math.abs(calculateImmersionRatio(samples) - 1);
+        if (error < MAX_IMMERSION_ERROR) fits.push({ draft, displacement, tpc, samples, error });
       }
     }
   }
   return fits;
 }
 
+/** Counts rounding against a column of whole numbers, such as the differences between 1 cm rows. */
+function scoreTpcError({ tpc, error }) {
+  return tpc.sample.some((value) => value % 1 > 0) ? error : error + 1 / tpc.median;
+}
+
 /** Without headers, extreme and salt-water values are recognised by being the largest. */
 function findFittingCandidates(fits, name) {
   const bestFits = keepHighest(fits, (fit) => scoreHeader(fit[name], name));
   bestFits.sort((first, second) =>
-    name === 'tpc' ? first.error - second.error : second[name].median - first[name].median,
+    name === 'tpc'
+      ? scoreTpcError(first) - scoreTpcError(second)
+      : second[name].median - first[name].median,
   );
   const [best, ...others] = new Set(bestFits.map((fit) => fit[name]));
   const isRival = (other) =>
@@ -124,13 +134,8 @@ function findCandidates(columns, fits, lbp) {
     candidates[name] = findFittingCandidates(remainingFits, name);
     remainingFits = remainingFits.filter((fit) => fit[name] === candidates[name][0]);
   }
-  const [{ draft, displacement, tpc, scale }] = remainingFits;
-  const hull = {
-    draft: draft.sample.map((value) => value / scale),
-    displacement: displacement.sample,
-    tpc: tpc.sample,
-    length: lbp ?? estimateLength(tpc.sample),
-  };
+  const [{ tpc, samples }] = remainingFits;
+  const hull = { ...samples, length: lbp ?? estimateLength(tpc.sample) };
   const fitted = fits
     .filter((fit) => fit.tpc === tpc)
     .flatMap((fit) => [fit.draft, fit.displacement, fit.tpc]);

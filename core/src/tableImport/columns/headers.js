@@ -7,15 +7,15 @@ const KIND_PATTERNS = [
   ['lcf', /\b[l1i]c[fa]|\bxc?f\b|\bmid ?f\b|[⊗φ] ?f\b|flo[a]?t+a|\bcof\b/],
   ['mtc', /\b(m?t|tonnes?|tons?)[ *·×x-]?m ?\/ ?cm|т[ *·]?м ?\/ ?см/],
   ['tpc', /\b(m?t|tonnes?|tons?) ?(\/|per) ?(cm|centi)|т ?\/ ?см/],
-  ['decoy', /\bvol|∇|объ[её]м|(^|[^/])\bm\^?3/],
-  ['displacement', /\bd[i1l]sp|\bdspl?|[δ∆△]|\bd[eé]s?pla[cz]|desloc|disloc|deplas|verdr/],
+  ['decoy', /\bvol|\bdisv\b|∇|объ[её]м|(^|[^/])\bm\^?3/],
+  ['displacement', /\bd[i1l]sp|\bdsp|\bdism\b|[δ∆△]|\bd[eé]s?pla[cz]|desloc|disloc|deplas|verdr/],
   ['displacement', /водоизм|排水量/],
   ['draft', /dra[fu]|tirant|calado|tiefgang|diepgang|pescaggio|осадка|吃水|喫水/],
   ['decoy', /\b([lvt]c[bg]|tcf|[tl]?[kb]m ?[tl]?|k[bg]|[xz]c?[bcm]|mid ?b|c[bmpw]|cwp|wpa|wsa)\b/],
   ['decoy', /\b(awp?|trim|heel|id|no|nr|index|row|page)\b|^#$|area|coef|buoy|metac|wetted|density/],
 ];
 
-const DRAFT_SYMBOL = /^(t[km]?|d)( (ext|mld|m|cm|mm))*$/;
+const DRAFT_SYMBOL = /^(t|tm|tkc?|d)( (ext|mld|m|cm|mm))*$/;
 const PREFERRED = /ext|\bs ?w\b|salt|\bsea|total|full|\bbok\b|bottom|\busk\b|^tk\b|\b1,?025/;
 const AVOIDED = /m[l1i]d|mou?ld|\bf ?w\b|fresh|\b1,?000\b|\b(fwd|aft|ap|fp)\b/;
 const IMPERIAL =
@@ -48,4 +48,8 @@ export function classifyHeader(header) {
     isImperial: IMPERIAL.test(text),
     preference: Number(PREFERRED.test(text)) - Number(AVOIDED.test(text)),
   };
+}
+
+export function isLcbHeader(header) {
+  return /\b(lcb|x[bc]|mid ?b)\b|buoy/.test(normaliseHeader(header));
 }

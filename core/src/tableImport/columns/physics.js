@@ -7,6 +7,9 @@ import { calculateFiniteMedian, calculatePairMedian, sampleEvenly } from '../sam
 const SAMPLE_SIZE = 48;
 const SEA_WATER_DENSITY = 1.025;
 
+/** Admits a fresh-water TPC beside a salt-water displacement, which differ by 2.5%. */
+export const MAX_IMMERSION_ERROR = 0.06;
+
 /** Unreadable cells become NaN, which propagates through arithmetic and is dropped by medians. */
 export function sampleValues(values) {
   return sampleEvenly(values, SAMPLE_SIZE).map((value) => value ?? NaN);
@@ -33,6 +36,12 @@ export function calculateImmersionRatio({ draft, displacement, tpc }) {
     const slope = (displacement[to] - displacement[from]) / (draft[to] - draft[from]);
     return slope / (50 * (tpc[from] + tpc[to]));
   });
+}
+
+/** A hull displaces between about half and all of its waterplane area times its draft. */
+export function hasHullFullness({ draft, displacement, tpc }) {
+  const prisms = draft.map((value, index) => 100 * value * tpc[index]);
+  return isBetween(calculateMedianRatio(displacement, prisms), 0.4, 1.15);
 }
 
 /** The LBP of a ship with L/B = 6.2 and a waterplane coefficient of 0.87; good to about 20%. */

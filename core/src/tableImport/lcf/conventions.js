@@ -6,7 +6,11 @@ import {
   sampleValues,
 } from '../columns/physics.js';
 import { calculateFiniteMedian } from '../sampling.js';
-import { findForwardSign, findHeaderForwardSign, isFromForwardPerpendicular } from './signNotes.js';
+import {
+  findForwardSign,
+  findHeaderForwardSign,
+  isFromForwardPerpendicular,
+} from '../signNotes.js';
 
 /** The ways booklets print the LCF. The first is the stored one. */
 export const LCF_CONVENTIONS = ['midships+fwd', 'midships+aft', 'fromAP', 'suffix'];
@@ -37,15 +41,19 @@ export function convertPrintedLcf(lcfAsPrinted, convention, lbp) {
  * statement in the header or the notes; otherwise null. 'fromAP' needs `lbp`.
  *
  * @param {import('../columns/chooseColumns.js').SourceColumn} column The LCF column.
- * @param {{ notes?: string, lbp?: number|null }} [context] As for chooseColumns.
+ * @param {{ notes?: string, lbp?: number|null, estimatedLength?: number }} [context] As for
+ *   chooseColumns; `estimatedLength` stands in for a null `lbp`.
  */
-export function detectLcfConvention(column, { notes = '', lbp = null } = {}) {
-  const { header, values, hasDirectionLetters } = column;
+export function detectLcfConvention(
+  { header, values, hasDirectionLetters },
+  { notes = '', lbp = null, estimatedLength = DEFAULT_LENGTH } = {},
+) {
   const sample = sampleValues(values);
+  const isFromMidships = /midship/i.test(header);
   if (lbp !== null && isNearHalfLength(sample, lbp)) {
-    return isFromForwardPerpendicular(`${header}\n${notes}`) ? null : 'fromAP';
+    return isFromMidships || isFromForwardPerpendicular(`${header}\n${notes}`) ? null : 'fromAP';
   }
-  if (!isNearMidships(sample, lbp ?? DEFAULT_LENGTH)) return null;
+  if (!isFromMidships && !isNearMidships(sample, lbp ?? estimatedLength)) return null;
   if (hasDirectionLetters) return 'suffix';
   const forwardSign = findHeaderForwardSign(header) ?? findForwardSign(notes);
   if (forwardSign === null) return null;
