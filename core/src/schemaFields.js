@@ -6,6 +6,15 @@ export function createNumberSchema(range) {
   return z.number().refine((value) => isInRange(value, range), `must be ${describeRange(range)}`);
 }
 
+/** Checks the length first, so that an oversized array is rejected without parsing its items. */
+export function createListSchema(itemSchema, { min = 0, max, noun }) {
+  return z
+    .array(z.unknown())
+    .min(min, { error: `needs at least ${min} ${noun}`, abort: true })
+    .max(max, { error: `is limited to ${max} ${noun}`, abort: true })
+    .pipe(z.array(itemSchema));
+}
+
 /** Makes a field nullable and optional; an absent field parses as null. */
 export function makeOptional(schema) {
   return schema.nullable().default(null);

@@ -23,6 +23,12 @@ export function formatSignedNumber(value, decimals) {
   return `${isPositive ? '+' : ''}${formatNumber(value, decimals)}`;
 }
 
+/** @example countDecimals(2.25) // 2 */
+export function countDecimals(value) {
+  const [, fraction = ''] = String(roundToDecimals(value, MAX_EXACT_DECIMALS)).split('.');
+  return fraction.length;
+}
+
 /**
  * Formats an entered value with all of its digits, padded to `minDecimals`.
  *
@@ -31,8 +37,7 @@ export function formatSignedNumber(value, decimals) {
  */
 export function formatExactNumber(value, minDecimals = 0) {
   if (value == null) return NO_VALUE;
-  const [, fraction = ''] = String(roundToDecimals(value, MAX_EXACT_DECIMALS)).split('.');
-  return formatNumber(value, Math.max(minDecimals, fraction.length));
+  return formatNumber(value, Math.max(minDecimals, countDecimals(value)));
 }
 
 export function formatTonnes(value, decimals = DECIMALS.tonnes) {

@@ -1,9 +1,16 @@
 import * as z from 'zod';
 import { LIMITS, RANGES } from '../limits.js';
-import { createNumberSchema, idSchema, makeOptional, timestampSchema } from '../schemaFields.js';
+import {
+  createListSchema,
+  createNumberSchema,
+  idSchema,
+  makeOptional,
+  timestampSchema,
+} from '../schemaFields.js';
 import { MIN_TABLE_ROWS, findTableFaults } from '../table/consistency.js';
 import { isValidImo } from './imo.js';
 import { MARK_DISTANCES_ERROR, hasPositiveLengthBetweenMarks } from './marks.js';
+import { TANK_KINDS } from './tanks.js';
 
 /** PostgreSQL cannot store NUL or an unpaired surrogate. */
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
@@ -14,15 +21,6 @@ const nameSchema = z
   .min(1, 'must not be empty')
   .max(LIMITS.nameLength)
   .refine((name) => !UNSTORABLE_CHARACTER.test(name), 'contains an invalid character');
-
-/** Checks the length first, so that an oversized array is rejected without parsing its items. */
-function createListSchema(itemSchema, { min = 0, max, noun }) {
-  return z
-    .array(z.unknown())
-    .min(min, `needs at least ${min} ${noun}`)
-    .max(max, `is limited to ${max} ${noun}`)
-    .pipe(z.array(itemSchema));
-}
 
 function createAxisSchema(range, size) {
   return createListSchema(createNumberSchema(range), size).refine(
@@ -79,10 +77,12 @@ export const calibrationSchema = z
     { path: ['volumes'], message: 'needs one volume for each sounding and trim' },
   );
 
+export const tankKindSchema = z.enum(Object.keys(TANK_KINDS));
+
 const tankSchema = z.object({
   id: idSchema,
   name: nameSchema,
-  kind: z.enum(['ballast', 'freshWater']),
+  kind: tankKindSchema,
   capacity: makeOptional(createNumberSchema(RANGES.volume)),
   calibration: makeOptional(calibrationSchema),
 });
