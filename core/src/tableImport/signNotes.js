@@ -1,5 +1,6 @@
 /** "Trim 0.00 m" and "Trim and stability" do not define the sign of the trim. */
 const TRIM_SIGN_SENTENCE = /trim(?!\s*[=:]?\s*[\do][\d.,]|\s*[=:]?\s*0|\s*(and|&))/;
+const TRANSVERSE_SENTENCE = /starboard|stbd|to port/;
 const IRRELEVANT_WORDS = /draft|(be|there)fore|(after|aft|forward|fore|fwd)\.?\s*perp/g;
 const HYPHEN_OR_NUMBER_SIGN = /\b-\b|-{2,}|[+-]\d/g;
 const SIGN = /(plus|positive|minus|negative)(\s*(sign|mark|values?))?(\W{0,3}[+-][)"'])?|[+-]/g;
@@ -22,6 +23,7 @@ function getDirectionSign(word) {
 
 /** Pairs the nth sign with the nth direction, as in "(-) = fore, (+) = aft" or "aft is minus". */
 function readSentence(sentence) {
+  if (TRANSVERSE_SENTENCE.test(sentence)) return [];
   const text = sentence.replace(IRRELEVANT_WORDS, ' ').replace(HYPHEN_OR_NUMBER_SIGN, ' ');
   const directions = text.match(DIRECTION) ?? [];
   // A lone dash, as in "LCF - forward of midships", may be punctuation.

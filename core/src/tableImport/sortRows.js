@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import { LIMITS } from '../limits.js';
 import { formatExactNumber } from '../numbers/formatting.js';
 import { capNotices, describeMergedRows } from './notices.js';
@@ -20,18 +19,28 @@ function sortByDraft(rows) {
 
 /** Sorts rows by draft, merges identical repeats and keeps differing repeats next to each other. */
 export function sortAndMergeRows(sourceRows) {
+  const sorted = sortByDraft(sourceRows);
+  const draftCounts = new Map();
+  for (const { draft } of sorted) draftCounts.set(draft, (draftCounts.get(draft) ?? 0) + 1);
+
+  const repeatedRowKeys = new Set();
   const rows = [];
-  const repeatedDrafts = new Set();
-  let sameDraftRows = [];
-  for (const row of sortByDraft(sourceRows)) {
-    if (row.draft === null || row.draft !== sameDraftRows[0]?.draft) sameDraftRows = [];
-    if (sameDraftRows.some((other) => isEqual(other, row))) continue;
-    if (sameDraftRows.length > 0) repeatedDrafts.add(row.draft);
-    sameDraftRows.push(row);
-    rows.push(row);
-    assertRowCount(rows.length, LIMITS.tableRows);
+  for (const row of sorted) {
+    const isRepeated = row.draft !== null && draftCounts.get(row.draft) > 1;
+    const key = isRepeated ? JSON.stringify(row) : null;
+    if (isRepeated && repeatedRowKeys.has(key)) {
+      draftCounts.set(row.draft, draftCounts.get(row.draft) - 1);
+    } else {
+      repeatedRowKeys.add(key);
+      rows.push(row);
+    }
   }
-  const conflicts = [...repeatedDrafts].map(
+  assertRowCount(rows.length, LIMITS.tableRows);
+
+  const repeatedDrafts = [...draftCounts.keys()].filter(
+    (draft) => draft !== null && draftCounts.get(draft) > 1,
+  );
+  const conflicts = repeatedDrafts.map(
     (draft) =>
       `Draft ${formatExactNumber(draft, 2)} m is repeated with different values. Keep one row.`,
   );

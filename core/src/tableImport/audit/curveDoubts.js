@@ -18,16 +18,42 @@ const BILGE_FACTOR = 60;
 /** A step that nothing cancels is doubted from this multiple of its tolerance. */
 const SHIFT_FACTOR = 8;
 
-function inspectCurve(rows, drafts, column, { resolution }) {
-  const values = rows.map((row) => row[column]);
-  const getBaseTolerance = CURVE_TOLERANCES[column];
-  const steps = measureCurveSteps(drafts, values, resolution, (step) => {
+function measureSteps(drafts, values, column, resolution) {
+  return measureCurveSteps(drafts, values, resolution, (step) => {
     const width = drafts[step + 1] - drafts[step];
     const relativeWidth = width > 0 ? width / drafts[step + 1] : 0;
     const widening = 1 + CURVATURE_FACTOR * width ** 2 + BILGE_FACTOR * relativeWidth ** 2;
-    return getBaseTolerance(Math.max(values[step], values[step + 1])) * widening;
+    return CURVE_TOLERANCES[column](Math.max(values[step], values[step + 1])) * widening;
   });
-  return { column, steps, ...findOutliers(steps) };
+}
+
+/** Returns `values` with each of `outliers` replaced by interpolation between its neighbours. */
+function interpolateOutliers(drafts, values, outliers) {
+  const interpolated = [...values];
+  for (const { index } of outliers) {
+    const fraction = (drafts[index] - drafts[index - 1]) / (drafts[index + 1] - drafts[index - 1]);
+    const value = values[index - 1] + fraction * (values[index + 1] - values[index - 1]);
+    if (Number.isFinite(value)) interpolated[index] = value;
+  }
+  return interpolated;
+}
+
+function inspectCurve(rows, drafts, column, { resolution }) {
+  const values = rows.map((row) => row[column]);
+  const steps = measureSteps(drafts, values, column, resolution);
+  const { outliers, shifts } = findOutliers(steps);
+
+  const sizes = new Map(outliers.map(({ index, error }) => [index, Math.abs(error)]));
+  const isPeak = ({ index }) =>
+    sizes.get(index) >= Math.max(sizes.get(index - 1) ?? 0, sizes.get(index + 1) ?? 0);
+  if (outliers.every(isPeak)) return { column, steps, outliers, shifts };
+
+  // In a bend, one wrong value can implicate its neighbours. They must be outliers without it.
+  const repaired = interpolateOutliers(drafts, values, outliers.filter(isPeak));
+  const recheck = findOutliers(measureSteps(drafts, repaired, column, resolution));
+  const confirmedIndexes = new Set(recheck.outliers.map(({ index }) => index));
+  const isConfirmed = (outlier) => isPeak(outlier) || confirmedIndexes.has(outlier.index);
+  return { column, steps, outliers: outliers.filter(isConfirmed), shifts };
 }
 
 function isStepAbove({ residuals, tolerances }, step, factor) {

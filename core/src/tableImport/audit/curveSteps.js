@@ -2,24 +2,30 @@ import { calculateMedian } from '../../numbers/statistics.js';
 
 const WINDOW_SIZE = 7;
 /** Multiples of the local scatter of slopes that a step may deviate by. */
-const SCATTER_FACTOR = { interior: 2, end: 5 };
+const SCATTER_FACTOR = { interior: 3, end: 8 };
+
+/** The third smallest deviation from `median`: two wrong values spoil four of seven slopes. */
+function measureScatter(slopes, median) {
+  const deviations = slopes.map((slope) => Math.abs(slope - median)).sort();
+  return deviations[Math.min(2, Math.floor((slopes.length - 1) / 2))];
+}
 
 /**
  * Compares each step of a curve with the median slope around it. A wrong value makes one slope too
  * high and the next too low, which leaves the median unchanged; the median also follows a knuckle.
  *
- * @param {number[]} positions Ascending drafts or soundings.
+ * @param {number[]} drafts Ascending.
  * @param {number[]} values
  * @param {number} resolution The unit of the last printed digit of `values`.
  * @param {(step: number) => number} getTolerance Before allowances for rounding and scatter.
  * @returns {import('./outliers.js').Steps}
  */
-export function measureCurveSteps(positions, values, resolution, getTolerance) {
+export function measureCurveSteps(drafts, values, resolution, getTolerance) {
   const stepCount = values.length - 1;
   const widths = new Float64Array(stepCount);
   const slopes = new Float64Array(stepCount);
   for (let step = 0; step < stepCount; step += 1) {
-    widths[step] = positions[step + 1] - positions[step];
+    widths[step] = drafts[step + 1] - drafts[step];
     slopes[step] = (values[step + 1] - values[step]) / widths[step];
   }
 
@@ -41,7 +47,7 @@ export function measureCurveSteps(positions, values, resolution, getTolerance) {
     const nearbySlopes = slopes.subarray(start, start + WINDOW_SIZE).filter(Number.isFinite);
     if (nearbySlopes.length === 0) continue;
     const slope = calculateMedian(nearbySlopes);
-    const scatter = calculateMedian(nearbySlopes.map((other) => Math.abs(other - slope)));
+    const scatter = measureScatter(nearbySlopes, slope);
     // Rounding error in the slopes of narrow steps is magnified over a wide step.
     const narrowest = Math.min(...widths.subarray(start, start + WINDOW_SIZE).filter(Boolean));
     const roundingError = resolution * (width / narrowest - 1);

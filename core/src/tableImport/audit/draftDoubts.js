@@ -1,5 +1,5 @@
 import { roundToDecimals } from '../../numbers/rounding.js';
-import { calculateMedian } from '../../numbers/statistics.js';
+import { calculateSum } from '../../numbers/statistics.js';
 import { CURVE_COLUMNS, CURVE_TOLERANCES } from './curveDoubts.js';
 import {
   calculateExpectedRise,
@@ -21,11 +21,11 @@ function findEnclosingRows(rows, column, value) {
   return [rows[low], rows[high]];
 }
 
-/** How far the row's TPC, LCF and MTC are from the curves at `draft`, in tolerances (the median). */
+/** How far the row's TPC, LCF and MTC are from the curves at `draft`, in tolerances. */
 function measureMisfit(row, draft, soundRows) {
   const [lower, upper] = findEnclosingRows(soundRows, 'draft', draft);
   const fraction = (draft - lower.draft) / (upper.draft - lower.draft);
-  return calculateMedian(
+  return calculateSum(
     CURVE_COLUMNS.map((column) => {
       const expected = lower[column] + fraction * (upper[column] - lower[column]);
       return Math.abs(row[column] - expected) / CURVE_TOLERANCES[column](row[column]);
@@ -33,11 +33,10 @@ function measureMisfit(row, draft, soundRows) {
   );
 }
 
-function isEvenlySpaced(draft, [lower, upper]) {
-  const [first, second, third] = [draft, lower.draft, upper.draft].sort(
-    (left, right) => left - right,
-  );
-  return Math.abs(first + third - 2 * second) < DRAFT_EPSILON;
+/** Returns the step if `draft` and the drafts of the two rows are evenly spaced, otherwise 0. */
+function measureEvenStep(draft, [lower, upper]) {
+  const [first, second, third] = Float64Array.of(draft, lower.draft, upper.draft).sort();
+  return Math.abs(first + third - 2 * second) < DRAFT_EPSILON ? second - first : 0;
 }
 
 /** Returns the other draft at which the rest of `row` belongs, or null. */
@@ -55,10 +54,10 @@ function findImpliedDraft(row, soundRows, { precisions, tpcBias }) {
 
   const statedMisfit = measureMisfit(row, row.draft, soundRows);
   const impliedMisfit = measureMisfit(row, draft, soundRows);
-  const statedNeighbours = findEnclosingRows(soundRows, 'draft', row.draft);
+  const statedStep = measureEvenStep(row.draft, findEnclosingRows(soundRows, 'draft', row.draft));
   // A draft that restores an even series needs only no evidence against it.
   const isSupported =
-    isEvenlySpaced(draft, [lower, upper]) && !isEvenlySpaced(row.draft, statedNeighbours)
+    measureEvenStep(draft, [lower, upper]) > statedStep + DRAFT_EPSILON
       ? impliedMisfit < statedMisfit + 1
       : statedMisfit > 1 && impliedMisfit < statedMisfit / 4;
   return isSupported ? draft : null;

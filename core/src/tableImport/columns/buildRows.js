@@ -17,6 +17,9 @@ import {
   isMomentPerMetre,
 } from './units.js';
 
+/** Matches a page title such as "Trim: -0.50 m", but not "Trim 0.00 m" or "to trim 1 m". */
+const TRIMMED_CONDITION = /trim\s*[=:]?\s*[+−-]?(?!0+[.,]0+(?!\d))\d+[.,]\d/i;
+
 /**
  * Builds one row per source row, in source order, with null for an unreadable cell. Converts drafts
  * in cm or mm, a moment to trim one metre, and the LCF if its convention is settled.
@@ -69,6 +72,8 @@ export function buildRows(columns, columnChoice, { notes = '', lbp = null } = {}
       'MTC is unusual for a ship with this TPC. Check that it is in t·m/cm.',
     isFromFp &&
       'The LCF is from the forward perpendicular. Convert it before you import the table.',
+    TRIMMED_CONDITION.test(notes) &&
+      'The text names a trim other than 0. Use only the rows for even keel.',
   ].filter(Boolean);
   return { rows, lcfPrinted, notices };
 }

@@ -104,22 +104,36 @@ function findFittingCandidates(fits, name) {
   );
   const [best, ...others] = new Set(bestFits.map((fit) => fit[name]));
   const isRival = (other) =>
-    name === 'draft' ? best.median - other.median > MAX_KEEL_THICKNESS : other.kind === name;
+    name === 'draft'
+      ? best.median - other.median > MAX_KEEL_THICKNESS &&
+        !isKbLike(other.sample, { draft: best.sample })
+      : other.kind === name;
   return [best, ...others.filter(isRival)];
+}
+
+/** A table has one KB and one KM. If two columns look like either, one of them may be the LCF. */
+function excludeOnlyMatch(columns, isMatch) {
+  const matches = columns.filter(isMatch);
+  return matches.length === 1 ? columns.filter((column) => column !== matches[0]) : columns;
 }
 
 function findLcfByValues(columns, hull) {
   const positions = columns.filter(
     ({ sample }) => isNearMidships(sample, hull.length) || isNearHalfLength(sample, hull.length),
   );
-  const varying = positions.filter(({ sample }) => !isCoefficientLike(sample, hull));
+  const withoutKb = excludeOnlyMatch(positions, ({ sample }) => isKbLike(sample, hull));
+  const withoutKm = excludeOnlyMatch(withoutKb, ({ sample }) => isKmLike(sample, hull));
+  if (withoutKm.length === 1) {
+    // The remaining column may be the LCB of an LCF that resembles KB over these drafts.
+    const [remaining] = withoutKm;
+    const isItsLcf = (lcf) => lcf !== remaining && isLcbOf(remaining.sample, lcf.sample, hull);
+    return [...positions.filter(isItsLcf), remaining];
+  }
+  const varying = withoutKm.filter(({ sample }) => !isCoefficientLike(sample, hull));
   const pairedWithLcb = varying.filter((lcf) =>
     varying.some((lcb) => lcb !== lcf && isLcbOf(lcb.sample, lcf.sample, hull)),
   );
-  if (pairedWithLcb.length > 0) return pairedWithLcb;
-  return (positions.length > 1 ? varying : positions).filter(
-    ({ sample }) => !isKbLike(sample, hull) && !isKmLike(sample, hull),
-  );
+  return pairedWithLcb.length > 0 ? pairedWithLcb : varying;
 }
 
 /** Returns the equally plausible columns for each HydroRow key, the most likely first. */
@@ -130,7 +144,7 @@ function findCandidates(columns, fits, lbp) {
   if (fits.length === 0) return candidates;
 
   let remainingFits = fits;
-  for (const name of ['displacement', 'tpc', 'draft']) {
+  for (const name of ['displacement', 'draft', 'tpc']) {
     candidates[name] = findFittingCandidates(remainingFits, name);
     remainingFits = remainingFits.filter((fit) => fit[name] === candidates[name][0]);
   }

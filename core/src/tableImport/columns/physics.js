@@ -73,7 +73,7 @@ export function isNearHalfLength(values, length) {
 /** KB is a little over half the draft. */
 export function isKbLike(values, { draft }) {
   return (
-    isBetween(calculateMedianRatio(values, draft), 0.48, 0.62) &&
+    isBetween(calculateMedianRatio(values, draft), 0.49, 0.6) &&
     isBetween(calculateMedianSlope(values, draft), 0.45, 0.7)
   );
 }

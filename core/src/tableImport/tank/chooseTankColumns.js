@@ -26,6 +26,9 @@ function findSoundingColumn(columns) {
   if (ULLAGE_NAME.test(column.header) && !SOUNDING_NAME.test(column.header)) {
     throw new InputError(ULLAGE_MESSAGE);
   }
+  if (!isSounding(column) && parseTrimHeader(column.header)) {
+    throw new InputError('The table has no column of soundings.');
+  }
   const { kind, isImperial } = classifyHeader(column.header);
   if (isImperial) throw new InputError('The soundings are in feet or inches. Use m, cm or mm.');
   if (kind === 'draft') throw new InputError('This table is by draft, not by tank sounding.');

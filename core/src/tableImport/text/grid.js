@@ -49,7 +49,7 @@ function isRowLike(line, reference) {
   return isComplete || countWords(line) - countWords(reference) < Math.min(2, line.numericCount);
 }
 
-function findHeaderLines(linesAbove, reference, { namePattern, isGroupHeader }) {
+function findHeaderLines(linesAbove, reference, { namePattern, isGroupHeader, isNumericHeader }) {
   const nearestFirst = linesAbove.slice(-MAX_HEADER_LINES).reverse();
   const countFilled = ({ cells }) => cells.filter(({ text }) => text !== '').length;
   const isWide = (line) => countFilled(line) >= Math.max(2, reference.numericCount / 2);
@@ -60,10 +60,12 @@ function findHeaderLines(linesAbove, reference, { namePattern, isGroupHeader }) 
   const lineCount = nearestFirst.indexOf(topLine) + 1;
   const hasGroupHeader =
     lineCount < nearestFirst.length && isGroupHeader?.(nearestFirst[lineCount]);
-  // A note between the names and the rows has text in its first cell only.
+  const isNote = (line) => countFilled(line) === 1 && line.cells[0].text.includes(' ');
+  const isPartialRow = (line) =>
+    line !== topLine && isNumeric(line.cells[0]) && !isNumericHeader?.(line, reference);
   return nearestFirst
     .slice(0, hasGroupHeader ? lineCount + 1 : lineCount)
-    .filter((line) => countFilled(line) > 1 || line.cells[0].text.split(' ').length === 1)
+    .filter((line) => !isNote(line) && !isPartialRow(line))
     .reverse();
 }
 

@@ -20,6 +20,8 @@ const DELIMITERS = ['\t', ';', '|', ',', SPACES];
 const DELIMITER_SAMPLE_SIZE = 60;
 /** Leaves room for the page titles and repeated headers of a table of the largest size. */
 const MAX_LINES_WITH_DIGITS = 4 * LIMITS.tableRows;
+/** Above the 65,536 rows, mostly blank, that an old spreadsheet may export. */
+const MAX_LINES = 70_000;
 const MAX_LINE_LENGTH = 100_000;
 // eslint-disable-next-line no-control-regex -- Control characters identify binary content.
 const NOT_PLAIN_TEXT = /[\x00-\x08]|^\s*(%PDF|\{\\rtf|<\?xml|<html|<!doctype)/i;
@@ -87,8 +89,8 @@ export function tokeniseText(sourceText) {
     .replace(FULLWIDTH_FORM, convertFullwidthForm);
   const textLines = text.split('\n');
   const linesWithDigits = textLines.filter((line) => /\d/.test(line));
-  if (linesWithDigits.length > MAX_LINES_WITH_DIGITS) {
-    assertRowCount(linesWithDigits.length, LIMITS.tableRows);
+  if (linesWithDigits.length > MAX_LINES_WITH_DIGITS || textLines.length > MAX_LINES) {
+    assertRowCount(textLines.length, LIMITS.tableRows);
   }
   const longLineIndex = textLines.findIndex((line) => line.length > MAX_LINE_LENGTH);
   if (longLineIndex >= 0) {
