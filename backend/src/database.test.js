@@ -111,3 +111,13 @@ it('starts while PostgreSQL is down and migrates once it is back', async () => {
     .poll(() => putVessel(server.url, VESSEL), POLL_OPTIONS)
     .toMatchObject({ status: 201 });
 });
+
+it('migrates without an error when several servers start at the same instant', async () => {
+  const databaseUrl = await createDatabaseForTest();
+
+  const servers = await Promise.all(
+    Array.from({ length: 4 }, () => stopAfterTest(startInProcessServer({ databaseUrl }))),
+  );
+
+  expect(servers.map((server) => server.getOutput())).toEqual(['', '', '', '']);
+});
