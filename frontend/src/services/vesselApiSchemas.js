@@ -1,4 +1,10 @@
-import { HYDRO_COLUMN_NAMES, makeOptional, timestampSchema, vesselSchema } from '@quartermean/core';
+import {
+  HYDRO_COLUMN_NAMES,
+  LCF_CONVENTIONS,
+  makeOptional,
+  timestampSchema,
+  vesselSchema,
+} from '@quartermean/core';
 import * as z from 'zod';
 
 /** Our server always sends `field`, which distinguishes its errors from a gateway's JSON. */
@@ -39,7 +45,7 @@ const recognisedRowSchema = z
 
 export const recognitionSchema = z.object({
   rows: z.array(recognisedRowSchema),
-  lcfPrinted: makeOptional(z.enum(['midships+fwd', 'midships+aft', 'fromAP', 'suffix'])),
+  lcfPrinted: makeOptional(z.enum(LCF_CONVENTIONS)),
   columns: z.array(z.object({ header: z.string(), samples: z.array(z.string()) })).default([]),
   columnChoice: makeOptional(z.record(z.string(), z.int32().nonnegative().nullable())),
   notices: z.array(z.string()).default([]),
