@@ -6,13 +6,28 @@ export function createNumberSchema(range) {
   return z.number().refine((value) => isInRange(value, range), `must be ${describeRange(range)}`);
 }
 
-/** Checks the length first, so that an oversized array is rejected without parsing its items. */
+/**
+ * Checks the length first and stops at the first invalid item. z.array reports every item, which
+ * takes many seconds for a large malformed input.
+ */
 export function createListSchema(itemSchema, { min = 0, max, noun }) {
   return z
     .array(z.unknown())
     .min(min, { error: `needs at least ${min} ${noun}`, abort: true })
     .max(max, { error: `is limited to ${max} ${noun}`, abort: true })
-    .pipe(z.array(itemSchema));
+    .transform((items, context) => {
+      const parsedItems = [];
+      for (const item of items) {
+        const { data, error } = itemSchema.safeParse(item);
+        if (error) {
+          const [{ path, message }] = error.issues;
+          context.issues.push({ code: 'custom', path: [parsedItems.length, ...path], message });
+          return z.NEVER;
+        }
+        parsedItems.push(data);
+      }
+      return parsedItems;
+    });
 }
 
 /** Makes a field nullable and optional; an absent field parses as null. */
