@@ -6,7 +6,7 @@ export const RANGES = {
   lbp: { min: 0, max: 500, unit: 'm', isMinExclusive: true },
   breadth: { min: 0, max: 100, unit: 'm', isMinExclusive: true },
   markDistance: { min: -500, max: 500, unit: 'm' },
-  keelThickness: { min: 0, max: 100, unit: 'mm' },
+  keelThickness: { min: 3, max: 100, unit: 'mm' },
   tableDraft: { min: 0, max: 40, unit: 'm' },
   tpc: { min: 0, max: 1000, unit: 't/cm', isMinExclusive: true },
   lcf: { min: -500, max: 500, unit: 'm' },

@@ -2,11 +2,15 @@ import isEqual from 'fast-deep-equal';
 import { formatCount, formatExactNumber } from '../numbers/formatting.js';
 import { interpolateTable } from '../table/interpolateTable.js';
 import { findDifferingColumns, indexRowsByDraft } from '../table/mergeRows.js';
-import { listMarkPositions, listParticulars } from './particulars.js';
+import { listIdentifiers, listMarkPositions, listParticulars } from './particulars.js';
 import { TANK_KINDS } from './tanks.js';
 
 function diffFields(before, after) {
-  const listFields = (vessel) => [...listParticulars(vessel), ...listMarkPositions(vessel)];
+  const listFields = (vessel) => [
+    ...listIdentifiers(vessel),
+    ...listParticulars(vessel),
+    ...listMarkPositions(vessel),
+  ];
   const afterFields = listFields(after);
   return listFields(before)
     .map(({ label, text }, index) => ({ label, before: text, after: afterFields[index].text }))

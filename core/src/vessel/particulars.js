@@ -9,11 +9,16 @@ export function formatImo(imo) {
   return imo ? `IMO ${imo}` : 'No IMO number';
 }
 
+export function listIdentifiers({ name, imo }) {
+  return [
+    { label: 'Vessel', text: name },
+    { label: 'IMO number', text: imo },
+  ];
+}
+
 /** Returns `{ label, text }` for every particular; `text` is null where the vessel has no value. */
 export function listParticulars(vessel) {
   return [
-    { label: 'Vessel', text: vessel.name },
-    { label: 'IMO number', text: vessel.imo },
     { label: 'LBP', text: formatOptional(vessel.lbp, 2, 'm') },
     { label: 'Breadth', text: formatOptional(vessel.breadth, 2, 'm') },
     { label: 'Table density', text: `${formatNumber(vessel.tableDensity, DECIMALS.density)} t/m³` },

@@ -1,0 +1,100 @@
+import {
+  InputError,
+  MARK_DISTANCES_ERROR,
+  MIN_TABLE_ROWS,
+  findImoError,
+  findTableFaults,
+  getFirstIssue,
+  hasPositiveLengthBetweenMarks,
+  memoizeByIdentity,
+  normaliseImo,
+  vesselSchema,
+} from '@quartermean/core';
+
+/*
+ * A vessel form is a vessel under edit: any number may be null, `imo` is the typed text, and a row
+ * whose LCF was typed has `isLcfUnconfirmed` until the user confirms its convention.
+ */
+
+const DEFAULT_TABLE_DENSITY = 1.025;
+
+export const getTableFaults = memoizeByIdentity(findTableFaults);
+
+export function createEmptyForm(id, imo) {
+  return {
+    id,
+    imo,
+    name: '',
+    lbp: null,
+    tableDensity: DEFAULT_TABLE_DENSITY,
+    marks: { fwdDist: 0, midDist: 0, aftDist: 0 },
+    marks2: null,
+    marks2FromDraft: null,
+    rows: [],
+    breadth: null,
+    lightship: null,
+    declaredConstant: null,
+    isMouldedDraft: false,
+    keelThicknessMm: null,
+    tanks: [],
+    source: 'local',
+  };
+}
+
+export const convertVesselToForm = memoizeByIdentity((vessel) => ({
+  ...vessel,
+  imo: vessel.imo ?? '',
+  isMouldedDraft: vessel.keelThicknessMm !== null,
+}));
+
+export function getFormImo(form) {
+  return normaliseImo(form.imo) || null;
+}
+
+export function findMarksError(form) {
+  const distances = [form.marks, form.marks2 ?? {}].flatMap(Object.values);
+  if (distances.includes(null)) return 'Enter every mark distance';
+  if (form.lbp !== null && !hasPositiveLengthBetweenMarks(form)) return MARK_DISTANCES_ERROR;
+  if (form.marks2 && form.marks2FromDraft === null)
+    return 'Enter the draft above which the second set is used';
+  return null;
+}
+
+export function findTableError(rows) {
+  const [fault] = getTableFaults(rows);
+  if (fault) return `Row ${fault.index + 1}: ${fault.reason}`;
+  if (rows.length < MIN_TABLE_ROWS) return `The table needs at least ${MIN_TABLE_ROWS} rows`;
+  return rows.some((row) => row.isLcfUnconfirmed) ? 'Confirm the direction of the LCF' : null;
+}
+
+/** Maps each incomplete or invalid part of the form to a message for the user. */
+export function findFormErrors(form, { isImoTaken }) {
+  const imo = getFormImo(form);
+  const messages = {
+    name: form.name.trim() === '' && 'Enter the vessel’s name',
+    imo: isImoTaken
+      ? 'Another vessel on this device has this IMO number'
+      : imo && findImoError(imo),
+    lbp: form.lbp === null && 'Enter the LBP',
+    tableDensity: form.tableDensity === null && 'Enter the table density',
+    keelThicknessMm:
+      form.isMouldedDraft && form.keelThicknessMm === null && 'Enter the keel plate thickness',
+    marks: findMarksError(form),
+    rows: findTableError(form.rows),
+    tanks: form.tanks.some(({ name }) => name.trim() === '') && 'Name every tank',
+  };
+  return Object.fromEntries(Object.entries(messages).filter(([, message]) => message));
+}
+
+/** Validates with core's schema. Throws InputError. */
+export function convertFormToVessel(form) {
+  const parsed = vesselSchema.safeParse({ ...form, imo: getFormImo(form) });
+  if (parsed.success) return parsed.data;
+  const { field, message } = getFirstIssue(parsed.error);
+  throw new InputError(`${field}: ${message}`);
+}
+
+/** Returns the form changes that replace the tank with the same id. */
+export function replaceTank({ tanks }, changedTank) {
+  return { tanks: tanks.map((tank) => (tank.id === changedTank.id ? changedTank : tank)) };
+}
