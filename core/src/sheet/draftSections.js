@@ -1,6 +1,6 @@
 import { formatDate } from '../formatDate.js';
 import { getKeelThickness } from '../survey/drafts.js';
-import { STATIONS } from '../vessel/marks.js';
+import { MARK_SET_LABELS, STATIONS } from '../vessel/marks.js';
 import { describeList, describeSag } from './describeAttitude.js';
 import {
   defineFineLengthLine,
@@ -8,8 +8,6 @@ import {
   defineSignedLengthLine,
   defineTextLine,
 } from './lineDefinitions.js';
-
-export const MARK_SET_LABELS = { 1: 'First set', 2: 'Second set' };
 
 function describeMarkSets({ vessel, reading, working }) {
   if (!vessel.marks2 || !working.drafts) return null;

@@ -37,6 +37,8 @@ export const STATIONS = [
   },
 ];
 
+export const MARK_SET_LABELS = { 1: 'First set', 2: 'Second set' };
+
 export const MARK_DISTANCES_ERROR = 'Mark distances exceed LBP';
 
 /** L = LBP − fwdDist − aftDist, in metres. */

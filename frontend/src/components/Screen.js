@@ -1,0 +1,26 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { colors, commonStyles } from '../theme.js';
+import { StorageErrorBanner } from './StorageErrorBanner.js';
+import { TitleBar } from './TitleBar.js';
+
+/** The frame of every screen: safe areas, keyboard avoidance, the header and write failures. */
+export function Screen({ header, children, ...titleBarProps }) {
+  return (
+    <SafeAreaView style={styles.safeArea}>
+      {/* Android draws edge to edge and does not resize the window, so it needs padding too. */}
+      <KeyboardAvoidingView behavior="padding" style={commonStyles.fill}>
+        {header ?? <TitleBar {...titleBarProps} />}
+        <View role="main" style={styles.body}>
+          <StorageErrorBanner />
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  safeArea: { flex: 1, backgroundColor: colors.card },
+  body: { flex: 1, backgroundColor: colors.page },
+});

@@ -1,0 +1,92 @@
+import { LIMITS } from '@quartermean/core';
+import { useContext, useRef, useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { RevealFieldContext } from '../contexts/RevealFieldContext.js';
+import { TOUCH_SIZE, colors, fonts, spacing } from '../theme.js';
+import { FieldFrame } from './FieldFrame.js';
+
+/**
+ * With `onNext`, the return key reads "Next" and keeps the keyboard open; otherwise it reads
+ * "Done". iOS shows the same key above its number pads, which have none of their own.
+ */
+export function TextField({
+  label,
+  visibleLabel = label,
+  hint,
+  error,
+  leading,
+  trailing,
+  footer,
+  style,
+  inputStyle,
+  onNext,
+  onBlur,
+  ...inputProps
+}) {
+  const [isFocused, setFocused] = useState(false);
+  const frameRef = useRef(null);
+  const revealField = useContext(RevealFieldContext);
+
+  function handleFocus() {
+    setFocused(true);
+    revealField?.(frameRef.current);
+  }
+
+  function handleBlur() {
+    setFocused(false);
+    revealField?.(null);
+    onBlur?.();
+  }
+
+  const returnKeyProps = !inputProps.multiline && {
+    returnKeyType: onNext ? 'next' : 'done',
+    blurOnSubmit: !onNext,
+    onSubmitEditing: onNext,
+  };
+
+  return (
+    <FieldFrame
+      ref={frameRef}
+      label={visibleLabel}
+      hint={hint}
+      error={error}
+      isFocused={isFocused}
+      footer={footer}
+      style={style}
+    >
+      {leading}
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        autoComplete="off"
+        autoCorrect={false}
+        disableFullscreenUI
+        maxLength={LIMITS.nameLength}
+        placeholderTextColor={colors.muted}
+        style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
+        {...returnKeyProps}
+        {...inputProps}
+      />
+      {trailing}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    width: 0,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.primary,
+    // FieldFrame draws the focus ring.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { height: 140, paddingVertical: spacing.md, textAlignVertical: 'top' },
+});

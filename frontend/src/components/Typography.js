@@ -1,0 +1,19 @@
+import { StyleSheet, Text } from 'react-native';
+import { colors, textStyles, tones } from '../theme.js';
+
+export function Typography({
+  variant = 'body',
+  tone,
+  color = tones[tone]?.color,
+  style,
+  ...props
+}) {
+  return <Text style={[styles.base, styles[variant], color && { color }, style]} {...props} />;
+}
+
+/** A number. It never wraps: at large text sizes it shrinks to fit instead. */
+export function Figure({ variant = 'figure', ...props }) {
+  return <Typography variant={variant} numberOfLines={1} adjustsFontSizeToFit {...props} />;
+}
+
+const styles = StyleSheet.create({ base: { color: colors.primary }, ...textStyles });

@@ -1,0 +1,51 @@
+import { PHASES, calculateSurvey, hasSameVesselContent } from '@quartermean/core';
+import { SnapshotEffect, VesselDiff } from '../components/index.js';
+import { useStores } from '../contexts/AppContext.js';
+import { useSurveyEditor } from './useSurveyEditor.js';
+
+function hasChangedResult(before, after) {
+  return PHASES.some((phase) => {
+    const [oldNet, newNet] = [before, after].map(
+      (survey) => calculateSurvey(survey).workings[phase].netDisplacement,
+    );
+    return oldNet !== null && oldNet !== newNet;
+  });
+}
+
+/** A survey's vessel snapshot changes only through these two functions. */
+export function useSnapshotUpdate(surveyId) {
+  const { surveys, dialogs } = useStores();
+  const { updateSurvey } = useSurveyEditor(surveyId);
+
+  /** Shows what `vessel` would change in the data and the figures, and applies it if confirmed. */
+  async function offerVessel(vessel) {
+    const survey = surveys.getRecord(surveyId);
+    const isConfirmed = await dialogs.askConfirmation({
+      title: 'Use the newer vessel data?',
+      content: (
+        <>
+          <VesselDiff before={survey.vesselSnapshot} after={vessel} />
+          <SnapshotEffect before={survey} after={{ ...survey, vesselSnapshot: vessel }} />
+        </>
+      ),
+      confirmLabel: 'Use newer data',
+      dismissLabel: 'Keep this survey as it is',
+    });
+    if (isConfirmed) updateSurvey({ vesselSnapshot: vessel });
+  }
+
+  /**
+   * Applies a vessel that was edited from this survey. Asks first if that changes a result, or if
+   * the edit started from `previousVessel` data that the survey did not have.
+   */
+  async function applyEditedVessel(vessel, previousVessel) {
+    const survey = await surveys.loadRecord(surveyId);
+    if (!survey || hasSameVesselContent(survey.vesselSnapshot, vessel)) return;
+    const hasOtherChanges = !hasSameVesselContent(survey.vesselSnapshot, previousVessel);
+    if (hasOtherChanges || hasChangedResult(survey, { ...survey, vesselSnapshot: vessel }))
+      await offerVessel(vessel);
+    else updateSurvey({ vesselSnapshot: vessel });
+  }
+
+  return { offerVessel, applyEditedVessel };
+}

@@ -1,0 +1,34 @@
+import { useCallback } from 'react';
+import { useStores } from '../contexts/AppContext.js';
+import { convertVesselToForm } from '../lib/vesselForm.js';
+import { useRecord } from './useRecord.js';
+
+/**
+ * Returns the editor's `form`: the unsaved one if it exists, otherwise the saved vessel.
+ * `updateForm` takes changes, or a function of the current form, and writes through to storage.
+ */
+export function useVesselForm(vesselId) {
+  const { vessels, vesselForms } = useStores();
+  const unsaved = useRecord(vesselForms, vesselId);
+  const saved = useRecord(vessels, vesselId);
+
+  const updateForm = useCallback(
+    (update) => {
+      const form =
+        vesselForms.getRecord(vesselId) ?? convertVesselToForm(vessels.getRecord(vesselId));
+      vesselForms.saveRecord({
+        ...form,
+        ...(typeof update === 'function' ? update(form) : update),
+      });
+    },
+    [vessels, vesselForms, vesselId],
+  );
+
+  if (unsaved.record || unsaved.status === 'loading')
+    return { form: unsaved.record, status: unsaved.status, updateForm };
+  return {
+    form: saved.record && convertVesselToForm(saved.record),
+    status: saved.status,
+    updateForm,
+  };
+}
