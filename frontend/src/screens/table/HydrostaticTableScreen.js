@@ -1,0 +1,145 @@
+import { formatDraftRange, pickHydroRow, reinterpretLcf } from '@quartermean/core';
+import { useCallback, useMemo, useRef } from 'react';
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  EmptyState,
+  Footer,
+  Screen,
+  ScrollArea,
+} from '../../components/index.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useSectionExit } from '../../hooks/useSectionExit.js';
+import { useTableAudit } from '../../hooks/useTableAudit.js';
+import { useTableUndo } from '../../hooks/useTableUndo.js';
+import { removeItem } from '../../lib/arrays.js';
+import { updateRow } from '../../lib/tableEdits.js';
+import { listDoubtNotes, listFaultNotes } from '../../lib/tableNotes.js';
+import { findTableError } from '../../lib/vesselForm.js';
+import { HydrostaticCurves } from './HydrostaticCurves.js';
+import { LcfConfirmation, STORED_LCF_CONVENTION } from './LcfConfirmation.js';
+import { TableEditor } from './TableEditor.js';
+import { useTableMenu } from './useTableMenu.js';
+
+export function HydrostaticTableScreen({ navigation, route, form, updateForm }) {
+  const { rows, lbp } = form;
+  // `from` and `to` are the drafts that a survey needs. A URL gives all three as strings.
+  const { draft, from, to } = route.params;
+  const { isNarrow } = useLayout();
+  const editorRef = useRef(null);
+  const exitButton = useSectionExit(form, 'Save table');
+  const { replaceRows, undo } = useTableUndo(form, updateForm);
+  const openMenu = useTableMenu(form, replaceRows);
+
+  const audit = useTableAudit(rows);
+  const notes = useMemo(
+    () => [...listFaultNotes(rows), ...listDoubtNotes(rows, audit.doubtsByRow)],
+    [rows, audit],
+  );
+  const unconfirmedRows = rows.filter((row) => row.isLcfUnconfirmed);
+
+  const updateRows = useCallback(
+    (update) => updateForm((current) => ({ rows: update(current.rows) })),
+    [updateForm],
+  );
+
+  function changeCell({ index, column }, value) {
+    const changes = column === 'lcf' ? { lcf: value, isLcfUnconfirmed: true } : { [column]: value };
+    updateRows((current) => updateRow(current, index, changes));
+  }
+
+  function confirmTypedLcf(convention) {
+    updateRows((current) =>
+      current.map((row) =>
+        row.isLcfUnconfirmed ? pickHydroRow(reinterpretLcf(row, convention, lbp)) : row,
+      ),
+    );
+  }
+
+  const sourceButtons = [
+    {
+      label: 'Photograph',
+      icon: !isNarrow && 'camera-outline',
+      onPress: () => navigation.navigate('TablePhotograph', { vesselId: form.id }),
+    },
+    {
+      label: 'Import',
+      icon: !isNarrow && 'document-text-outline',
+      onPress: () => navigation.navigate('TableImport', { vesselId: form.id }),
+    },
+    { label: 'Add row', icon: !isNarrow && 'add', onPress: () => editorRef.current.appendRow() },
+  ];
+
+  return (
+    <Screen
+      title="Hydrostatic table"
+      subtitle={form.name}
+      action={
+        rows.length > 0 && {
+          icon: 'ellipsis-horizontal',
+          label: 'Table options',
+          onPress: openMenu,
+        }
+      }
+    >
+      <TableEditor
+        ref={editorRef}
+        rows={rows}
+        notes={notes}
+        lcfConvention={STORED_LCF_CONVENTION}
+        initialDraft={draft && Number(draft)}
+        onUpdateRows={updateRows}
+        onChangeCell={changeCell}
+        onDeleteRow={(index) => replaceRows(removeItem(rows, index), 'Row deleted')}
+        header={
+          <>
+            {to && (
+              <Banner
+                tone="info"
+                message={`The survey needs rows from ${formatDraftRange({ from: Number(from), to: Number(to) })}`}
+              />
+            )}
+            {undo && (
+              <Banner
+                tone="success"
+                message={undo.message}
+                action={{ label: 'Undo', onPress: undo.onPress }}
+              />
+            )}
+            <ButtonRow buttons={sourceButtons} />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon="grid-outline"
+            title="No rows yet"
+            message="Photograph the trim and stability booklet, import a spreadsheet, or type the rows around your drafts."
+          />
+        }
+        renderAside={(_row, { isWide }) =>
+          isWide &&
+          rows.length > 0 && (
+            <ScrollArea>
+              <HydrostaticCurves audit={audit} />
+            </ScrollArea>
+          )
+        }
+        footer={
+          <Footer>
+            {unconfirmedRows.length > 0 && (
+              <LcfConfirmation
+                rows={unconfirmedRows}
+                lbp={lbp}
+                convention={STORED_LCF_CONVENTION}
+                isConfirmed={false}
+                onConfirm={confirmTypedLcf}
+              />
+            )}
+            <Button variant="primary" disabled={findTableError(rows) !== null} {...exitButton} />
+          </Footer>
+        }
+      />
+    </Screen>
+  );
+}
