@@ -74,7 +74,8 @@ const LCF_MESSAGES = {
     'The LCF is about half a length from amidships. Is it measured from the aft perpendicular?',
 };
 
-const findLikelyLcfError = memoizeByIdentity(({ rows, lbp }) => {
+/** Returns `{ message, correctedRows }` if the table appears to use another convention, or null. */
+export const findLikelyLcfError = memoizeByIdentity(({ rows, lbp }) => {
   const convention = suggestConventionOfRows(rows, lbp);
   if (!LCF_MESSAGES[convention]) return null;
   return {

@@ -1,4 +1,4 @@
-import { formatDate } from '../formatDate.js';
+import { formatDateTime } from '../formatDate.js';
 import { getKeelThickness } from '../survey/drafts.js';
 import { MARK_SET_LABELS, STATIONS } from '../vessel/marks.js';
 import { describeList, describeSag } from './describeAttitude.js';
@@ -24,8 +24,7 @@ function describeMarkSets({ vessel, reading, working }) {
 const conditionsSection = {
   title: 'Conditions',
   lines: [
-    defineTextLine('date', 'Date', ({ reading }) => reading.date && formatDate(reading.date)),
-    defineTextLine('time', 'Time', ({ reading }) => reading.time),
+    defineTextLine('date-time', 'Date and time', ({ reading }) => formatDateTime(reading)),
     defineTextLine('sea-state', 'Sea state', ({ reading }) => reading.seaState),
   ],
 };

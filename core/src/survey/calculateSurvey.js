@@ -23,10 +23,14 @@ export function getCargoDirection(cargo) {
   return cargo > 0 ? 'loaded' : 'discharged';
 }
 
+/** Formats the unsigned weight; getCargoDirection gives the word that goes with it. */
+export function formatCargoWeight(cargo) {
+  return formatTonnes(cargo === null ? null : Math.abs(cargo));
+}
+
 /** @example describeCargo(-20000) // '20000.000 t discharged' */
 export function describeCargo(cargo) {
-  const direction = getCargoDirection(cargo);
-  return direction ? `${formatTonnes(Math.abs(cargo))} ${direction}` : formatTonnes(cargo);
+  return [formatCargoWeight(cargo), getCargoDirection(cargo)].filter(Boolean).join(' ');
 }
 
 function deriveStatus({ initial, final }) {

@@ -3,7 +3,7 @@ import {
   buildCargoLines,
   calculateSurvey,
   findDoubtsInUse,
-  formatTonnes,
+  formatCargoWeight,
   getCargoDirection,
 } from '@quartermean/core';
 import { View } from 'react-native';
@@ -21,7 +21,7 @@ export function CargoCard({ survey }) {
   return (
     <Card title={survey.cargoName ? `Cargo: ${survey.cargoName}` : 'Cargo'} testID="cargo-card">
       <View testID="cargo-figure" style={commonStyles.spreadRow}>
-        <Figure variant="figureDisplay">{formatTonnes(cargo && Math.abs(cargo))}</Figure>
+        <Figure variant="figureDisplay">{formatCargoWeight(cargo)}</Figure>
         <Typography variant="title" color={colors.accent}>
           {getCargoDirection(cargo)}
         </Typography>

@@ -3,21 +3,20 @@ import { tones } from '../theme.js';
 import { Card } from './Card.js';
 import { ListItem } from './ListItem.js';
 import { Typography } from './Typography.js';
+import { ValueList } from './ValueList.js';
 
 function describeFinding({ phase, tonnes }) {
   const worth = tonnes !== null && `Worth about ${formatTonnes(tonnes, tonnes < 10 ? 1 : 0)}`;
   return [phase && `${PHASE_LABELS[phase]} survey`, worth].filter(Boolean).join(' · ');
 }
 
-function SensitivityNote({ survey, phase }) {
+function listSensitivities(survey, phase) {
   const sensitivity = calculateSensitivity(survey, phase);
-  if (!sensitivity) return null;
-  const [draft, density] = [sensitivity.perCentimetre, sensitivity.perDensityPoint].map((tonnes) =>
-    formatTonnes(tonnes, 1),
-  );
-  return (
-    <Typography variant="caption">{`${PHASE_LABELS[phase]}: 1 cm of draft is worth ${draft}, and 0.001 of density ${density}.`}</Typography>
-  );
+  if (!sensitivity) return [];
+  return [
+    { label: `1 cm of ${phase} draft is worth`, text: formatTonnes(sensitivity.perCentimetre, 1) },
+    { label: `0.001 of ${phase} density`, text: formatTonnes(sensitivity.perDensityPoint, 1) },
+  ];
 }
 
 /** Lists findings from core's runChecks, and the sensitivity of each of `phases`. */
@@ -39,9 +38,10 @@ export function CheckList({ title, survey, phases, findings, onOpenFinding }) {
           onPress={() => onOpenFinding(finding)}
         />
       ))}
-      {phases.map((phase) => (
-        <SensitivityNote key={phase} survey={survey} phase={phase} />
-      ))}
+      <ValueList
+        items={phases.flatMap((phase) => listSensitivities(survey, phase))}
+        variant="figure"
+      />
     </Card>
   );
 }

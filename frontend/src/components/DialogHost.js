@@ -18,7 +18,7 @@ import { Typography } from './Typography.js';
 function Dialog({ title, message, content, actions = [], dismissLabel = 'Cancel', onClose }) {
   useEffect(() => {
     Keyboard.dismiss();
-    if (Platform.OS !== 'android') return undefined;
+    if (Platform.OS === 'web') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;

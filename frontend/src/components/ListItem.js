@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { colors, commonStyles } from '../theme.js';
+import { colors, commonStyles, spacing } from '../theme.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 import { Typography } from './Typography.js';
@@ -16,7 +16,7 @@ export function ListItem({
   ...props
 }) {
   return (
-    <Touchable style={[commonStyles.row, style]} {...props}>
+    <Touchable style={[commonStyles.row, { paddingVertical: spacing.xs }, style]} {...props}>
       {icon && <Icon name={icon} size={24} color={iconColor} />}
       <View style={commonStyles.fill}>
         <Typography variant="label">{title}</Typography>

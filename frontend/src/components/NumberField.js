@@ -41,7 +41,9 @@ export function NumberField({
   const valueText = value === null ? '' : formatExactNumber(value, minDecimals).replace('−', '-');
   const text = input ? typedText : valueText;
 
-  function handleChangeText(nextText) {
+  function handleChangeText(changedText) {
+    // Focusing selects the text, so the first digit would replace a minus set with the ± button.
+    const nextText = text === '-' && /^[\d.,]/.test(changedText) ? `-${changedText}` : changedText;
     setTypedText(nextText);
     const nextValue = parseNumberInput(nextText, range).value;
     if (nextValue !== value) onChange(nextValue);
@@ -60,8 +62,7 @@ export function NumberField({
       error={(input && describeInputError(text, input, range)) ?? error}
       inputMode="decimal"
       maxLength={MAX_TEXT_LENGTH}
-      // Selecting a lone minus sign would let the first digit replace it.
-      selectTextOnFocus={!NUMBER_PREFIX.test(text)}
+      selectTextOnFocus
       inputStyle={styles.input}
       leading={
         range.min < 0 && (

@@ -1,18 +1,21 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { colors, commonStyles } from '../theme.js';
+import { useIsViewportShort } from '../hooks/useIsViewportShort.js';
+import { colors, commonStyles, spacing } from '../theme.js';
 import { StorageErrorBanner } from './StorageErrorBanner.js';
 import { TitleBar } from './TitleBar.js';
 
 /** The frame of every screen: safe areas, keyboard avoidance, the header and write failures. */
-export function Screen({ header, children, ...titleBarProps }) {
+export function Screen({ header, tabs, children, ...titleBarProps }) {
+  const hasRoomForBars = !useIsViewportShort();
   return (
     <SafeAreaView style={styles.safeArea}>
       {/* Android draws edge to edge and does not resize the window, so it needs padding too. */}
       <KeyboardAvoidingView behavior="padding" style={commonStyles.fill}>
-        {header ?? <TitleBar {...titleBarProps} />}
+        {header ?? (hasRoomForBars && <TitleBar {...titleBarProps} />)}
         <View role="main" style={styles.body}>
           <StorageErrorBanner />
+          {tabs && hasRoomForBars && <View style={styles.tabs}>{tabs}</View>}
           {children}
         </View>
       </KeyboardAvoidingView>
@@ -23,4 +26,5 @@ export function Screen({ header, children, ...titleBarProps }) {
 const styles = StyleSheet.create({
   safeArea: { flex: 1, backgroundColor: colors.card },
   body: { flex: 1, backgroundColor: colors.page },
+  tabs: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

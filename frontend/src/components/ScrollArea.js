@@ -5,6 +5,8 @@ import { commonStyles, spacing } from '../theme.js';
 
 /** Returns the scroll distance that brings `field` inside `viewport`. Its top has priority. */
 function calculateRevealDistance(field, viewport) {
+  // A field that was removed while focused has no size.
+  if (field.top === field.bottom) return 0;
   const distanceToTop = field.top - spacing.md - viewport.top;
   const distanceToBottom = field.bottom + spacing.md - viewport.bottom;
   return Math.min(distanceToTop, Math.max(0, distanceToBottom));
@@ -47,6 +49,7 @@ export function ScrollArea({ ref, children }) {
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
+        onScrollBeginDrag={() => revealField(null)}
         onLayout={revealFocusedField}
         onContentSizeChange={revealFocusedField}
       >

@@ -28,6 +28,7 @@ const SheetLine = memo(function SheetLine({
   width,
 }) {
   const ValueText = isText ? Typography : Figure;
+  const valueWidth = isText && !secondText && !isStacked ? '55%' : width;
   const figureVariant = isTotal ? 'figureBold' : 'figure';
   return (
     <View testID={`line-${lineKey}`} style={[styles.line, isStacked && styles.stackedLine]}>
@@ -35,13 +36,13 @@ const SheetLine = memo(function SheetLine({
         variant={isTotal ? 'label' : 'body'}
         style={isStacked ? styles.stackedLabel : styles.label}
       >
-        {label} <Typography variant="caption">{unit}</Typography>
+        {label} {unit ? <Typography variant="caption">({unit})</Typography> : null}
       </Typography>
       {[firstText, secondText].filter(Boolean).map((text, index) => (
         <ValueText
           key={index}
           variant={isText ? 'body' : figureVariant}
-          style={[styles.value, { width }]}
+          style={[styles.value, { width: valueWidth }]}
         >
           {text}
         </ValueText>

@@ -1,6 +1,6 @@
 import { LIMITS } from '@quartermean/core';
-import { useContext, useRef, useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { useContext, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { RevealFieldContext } from '../contexts/RevealFieldContext.js';
 import { TOUCH_SIZE, colors, fonts, spacing } from '../theme.js';
 import { FieldFrame } from './FieldFrame.js';
@@ -10,6 +10,8 @@ import { FieldFrame } from './FieldFrame.js';
  * "Done". iOS shows the same key above its number pads, which have none of their own.
  */
 export function TextField({
+  ref,
+  selectTextOnFocus = false,
   label,
   visibleLabel = label,
   hint,
@@ -25,9 +27,17 @@ export function TextField({
 }) {
   const [isFocused, setFocused] = useState(false);
   const frameRef = useRef(null);
+  const inputRef = useRef(null);
   const revealField = useContext(RevealFieldContext);
 
+  useImperativeHandle(ref, () => inputRef.current);
+
+  // Android's own selectTextOnFocus also selects on the next layout, which can be in mid-number.
+  const selectsNatively = Platform.OS !== 'android';
+
   function handleFocus() {
+    if (selectTextOnFocus && !selectsNatively)
+      inputRef.current.setSelection(0, inputProps.value.length);
     setFocused(true);
     revealField?.(frameRef.current);
   }
@@ -40,6 +50,8 @@ export function TextField({
 
   const returnKeyProps = !inputProps.multiline && {
     returnKeyType: onNext ? 'next' : 'done',
+    submitBehavior: onNext ? 'submit' : 'blurAndSubmit',
+    // react-native-web reads this in place of submitBehavior.
     blurOnSubmit: !onNext,
     onSubmitEditing: onNext,
   };
@@ -56,6 +68,8 @@ export function TextField({
     >
       {leading}
       <TextInput
+        ref={inputRef}
+        selectTextOnFocus={selectTextOnFocus && selectsNatively}
         aria-label={label}
         aria-invalid={Boolean(error)}
         autoComplete="off"

@@ -1,5 +1,6 @@
 import {
   describeCoverage,
+  findLikelyLcfError,
   formatCount,
   formatImo,
   getTableDoubts,
@@ -10,6 +11,7 @@ import { View } from 'react-native';
 import { formatTimestamp } from '../lib/dates.js';
 import { commonStyles } from '../theme.js';
 import { Badge } from './Badge.js';
+import { Banner } from './Banner.js';
 import { Card } from './Card.js';
 import { Typography } from './Typography.js';
 import { ValueList } from './ValueList.js';
@@ -41,6 +43,7 @@ function listTableFacts(vessel) {
 
 /** `children` are the card's actions. */
 export function VesselCard({ vessel, children }) {
+  const lcfError = findLikelyLcfError(vessel);
   const details = [
     ...listParticulars(vessel),
     ...listMarkPositions(vessel),
@@ -54,6 +57,7 @@ export function VesselCard({ vessel, children }) {
       </View>
       <Typography variant="title">{vessel.name}</Typography>
       <ValueList items={listTableFacts(vessel)} />
+      {lcfError && <Banner tone="warning" message={lcfError.message} />}
       {children}
       <ValueList items={details} />
     </Card>

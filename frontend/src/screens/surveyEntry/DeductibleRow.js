@@ -42,7 +42,7 @@ export function DeductibleRow({
         <Button
           label={resolved.tonnes === null ? 'Sound tanks' : formatTonnes(resolved.tonnes)}
           aria-label={`${resolved.name} tanks: ${resolved.tonnes === null ? 'sound tanks' : formatTonnes(resolved.tonnes)}`}
-          icon="water-outline"
+
           onPress={() => onOpenTanks(deductible.tankKind)}
         />
       ) : (

@@ -1,4 +1,4 @@
-import { DRAFT_INPUTS, RANGES, STATIONS } from '@quartermean/core';
+import { DRAFT_INPUTS, RANGES, STATIONS, describeRange } from '@quartermean/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
@@ -53,7 +53,7 @@ export function DraftPlan({ reading, draftsOutsideTable, getFieldProps, onChange
         <Figure variant="overline" tone="error">
           Port
         </Figure>
-        <Typography variant="caption">Drafts in metres</Typography>
+        <Typography variant="caption">Drafts, {describeRange(RANGES.draft)}</Typography>
         <Figure variant="overline" tone="success">
           Stbd
         </Figure>

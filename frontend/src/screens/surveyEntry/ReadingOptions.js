@@ -1,4 +1,4 @@
-import { STATIONS, formatDate } from '@quartermean/core';
+import { STATIONS, formatDateTime } from '@quartermean/core';
 import {
   Button,
   DateTimeField,
@@ -12,7 +12,7 @@ import { formatLocalDate, formatLocalTime } from '../../lib/dates.js';
 import { MarkSetChoice } from './MarkSetChoice.js';
 
 export function ConditionsDisclosure({ reading: { date, time, seaState }, onChange }) {
-  const summary = [date && formatDate(date), time, seaState].filter(Boolean).join(' · ');
+  const summary = [formatDateTime({ date, time }), seaState].filter(Boolean).join(' · ');
 
   function setCurrentTime() {
     const now = new Date();

@@ -6,9 +6,7 @@ import {
   formatTonnes,
 } from '@quartermean/core';
 import { useDeferredValue } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ResultBar, Screen, SegmentedControl, SplitView } from '../../components/index.js';
-import { commonStyles, spacing } from '../../theme.js';
 import { LiveWorking } from './LiveWorking.js';
 import { ReadingForm } from './ReadingForm.js';
 import { SurveyNotices } from './SurveyNotices.js';
@@ -43,10 +41,7 @@ export function SurveyEntryScreen({ navigation, route, survey }) {
   return (
     <Screen
       title="Draft survey"
-      subtitle={survey.vesselSnapshot.name}
-      action={{ icon: 'document-text-outline', label: 'Calculation sheets', onPress: openSheets }}
-    >
-      <View style={styles.tabs}>
+      tabs={
         <SegmentedControl
           isTabList
           label="Survey"
@@ -54,7 +49,10 @@ export function SurveyEntryScreen({ navigation, route, survey }) {
           value={phase}
           onChange={selectPhase}
         />
-      </View>
+      }
+      subtitle={survey.vesselSnapshot.name}
+      action={{ icon: 'document-text-outline', label: 'Calculation sheets', onPress: openSheets }}
+    >
       <SplitView key={phase} secondary={<LiveWorking survey={deferredSurvey} phase={phase} />}>
         <SurveyNotices survey={survey} />
         <ReadingForm survey={survey} phase={phase} />
@@ -73,12 +71,3 @@ export function SurveyEntryScreen({ navigation, route, survey }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: {
-    ...commonStyles.contentColumn,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
-});
