@@ -6,7 +6,8 @@ import { resolveApiUrl } from './src/lib/resolveApiUrl.js';
 import { createDeviceServices } from './src/services/deviceServices.js';
 import { createVesselApi } from './src/services/vesselApi.js';
 
-const baseUrl = resolveApiUrl(process.env.EXPO_PUBLIC_API_URL, Constants.expoConfig.hostUri);
+const bundleHostUri = Constants.expoConfig.hostUri ?? globalThis.location?.host;
+const baseUrl = resolveApiUrl(process.env.EXPO_PUBLIC_API_URL, bundleHostUri);
 const services = { ...createDeviceServices(), vesselApi: createVesselApi({ baseUrl }) };
 
 preventAutoHideAsync();

@@ -63,6 +63,10 @@ export function useBackup() {
     for (const survey of incomingSurveys) {
       if ((await surveys.importSurvey(survey, resolution)).isSaved) savedCount += 1;
     }
+    // Newest first, so that a vessel is restored from her latest snapshot.
+    incomingSurveys.sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1));
+    incomingSurveys.forEach(vessels.ensureVesselForSurvey);
+
     const lines = [
       groups.duplicate.length > 0 && `Already on this device: ${groups.duplicate.length}.`,
       savedCount < incomingSurveys.length &&

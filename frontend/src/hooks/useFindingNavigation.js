@@ -7,7 +7,12 @@ export function useFindingNavigation(survey) {
   const { editVessel } = useSurveyVessel(survey);
 
   return function openField({ phase, field, draft }) {
-    if (field === 'table') {
+    const kind = survey[phase]?.deductibles.find(
+      (_, index) => field === `deductible-${index}`,
+    )?.tankKind;
+    if (kind) {
+      navigation.navigate('TankSoundings', { surveyId: survey.id, phase, kind });
+    } else if (field === 'table') {
       editVessel('HydrostaticTable', draft === undefined ? {} : { draft });
     } else if (field === 'shoreFigure') {
       navigation.navigate(

@@ -22,5 +22,7 @@ const auditRows = memoizeByIdentity((rows) => {
  * identity, so the doubts of an edited row disappear at once.
  */
 export function useTableAudit(rows) {
-  return auditRows(useDebouncedValue(rows));
+  const debouncedRows = useDebouncedValue(rows);
+  // Only cell edits are debounced: an import or a deletion is audited at once.
+  return auditRows(debouncedRows.length === rows.length ? debouncedRows : rows);
 }

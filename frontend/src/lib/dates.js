@@ -1,4 +1,4 @@
-import { formatDate } from '@quartermean/core';
+import { formatDateTime } from '@quartermean/core';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -23,5 +23,5 @@ export function parseLocalDateTime(day, time) {
 /** @example formatTimestamp('2027-01-08T10:00:00Z') // '8 Jan 2027, 11:00' in Gdańsk */
 export function formatTimestamp(timestamp) {
   const date = new Date(timestamp);
-  return `${formatDate(formatLocalDate(date))}, ${formatLocalTime(date)}`;
+  return formatDateTime({ date: formatLocalDate(date), time: formatLocalTime(date) });
 }

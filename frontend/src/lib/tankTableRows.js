@@ -30,7 +30,7 @@ export function createTankColumns(trims) {
     key,
     unit: heading.range.unit,
     width: 80,
-    formatCell: (row) => formatExactNumber(row[key]),
+    formatCell: (row) => formatExactNumber(row[key], 2),
   }));
 }
 

@@ -28,6 +28,8 @@ export function createEmptyForm(id, imo) {
     lbp: null,
     tableDensity: DEFAULT_TABLE_DENSITY,
     marks: { fwdDist: 0, midDist: 0, aftDist: 0 },
+    // The sketch starts at 0, but an unreviewed 0 would be a wrong figure.
+    areMarksUnconfirmed: true,
     marks2: null,
     marks2FromDraft: null,
     rows: [],
@@ -79,7 +81,7 @@ export function findFormErrors(form, { isImoTaken }) {
     tableDensity: form.tableDensity === null && 'Enter the table density',
     keelThicknessMm:
       form.isMouldedDraft && form.keelThicknessMm === null && 'Enter the keel plate thickness',
-    marks: findMarksError(form),
+    marks: form.areMarksUnconfirmed ? 'Set the positions of the draft marks' : findMarksError(form),
     rows: findTableError(form.rows),
     tanks: form.tanks.some(({ name }) => name.trim() === '') && 'Name every tank',
   };

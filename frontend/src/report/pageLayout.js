@@ -18,10 +18,10 @@ export const METRICS = {
   smallFontSize: 10,
   lineHeight: 14,
   rowPadding: 3,
-  headingHeight: 27,
+  headingHeight: 28,
   pageHeaderPadding: 12,
   valueColumnWidth: 160,
-  signatureAreaHeight: 84,
+  signatureAreaHeight: 104,
 };
 
 /** Width of the on-screen preview in CSS pixels: one sheet and its surround. */

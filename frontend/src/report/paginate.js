@@ -6,22 +6,26 @@
  * `heading` is a block that is repeated on each page that the section reaches.
  */
 
-/** A section starts on a new page unless this many of its blocks fit under its heading. */
-const MIN_LEADING_BLOCKS = 3;
+/** A section is split only if at least this much of it, in pixels, fits on the current page. */
+const MIN_SPLIT_HEIGHT = 50;
 
 const sumHeights = (blocks) => blocks.reduce((total, { height }) => total + height, 0);
 
 /** Returns the blocks of each page. */
 export function paginateSections(sections, pageHeight) {
   const pages = [[]];
-  const fitsOnPage = (blocks) => sumHeights([...pages.at(-1), ...blocks]) <= pageHeight;
+  const getFreeHeight = () => pageHeight - sumHeights(pages.at(-1));
 
   for (const { heading, blocks } of sections) {
     const headingBlocks = heading ? [heading] : [];
-    if (!fitsOnPage([...headingBlocks, ...blocks.slice(0, MIN_LEADING_BLOCKS)])) pages.push([]);
+    const leadingHeight = Math.max(
+      blocks[0].height,
+      Math.min(MIN_SPLIT_HEIGHT, sumHeights(blocks)),
+    );
+    if (sumHeights(headingBlocks) + leadingHeight > getFreeHeight()) pages.push([]);
     pages.at(-1).push(...headingBlocks);
     for (const block of blocks) {
-      if (!fitsOnPage([block])) pages.push([...headingBlocks]);
+      if (block.height > getFreeHeight()) pages.push([...headingBlocks]);
       pages.at(-1).push(block);
     }
   }

@@ -25,8 +25,8 @@ header { display: flex; gap: 20px; padding-bottom: ${METRICS.pageHeaderPadding}p
 h1 { font-size: 24px; line-height: 32px; letter-spacing: 1px; text-transform: uppercase; }
 h2, .overline { font-size: ${METRICS.smallFontSize}px; font-weight: bold; letter-spacing: 0.6px; text-transform: uppercase; }
 h2 {
-  display: flex; align-items: flex-end; height: ${METRICS.headingHeight - 1}px;
-  margin-bottom: 1px; border-bottom: 1px solid #0a0a0a; color: #0033a0;
+  display: flex; align-items: flex-end; height: ${METRICS.headingHeight - 2}px;
+  margin-bottom: 2px; border-bottom: 1px solid #0a0a0a; color: #0033a0;
 }
 
 .halves { display: flex; gap: 20px; }
@@ -44,7 +44,8 @@ h2 {
 .named span:first-child { flex: 0 0 28%; text-align: left; white-space: normal; }
 .header, .hint { color: #4b5563; }
 
-.cargo { align-items: center; margin-top: 12px; padding: 10px 14px; border: 2px solid #0a0a0a; }
+.statement { padding-top: 12px; }
+.cargo { align-items: center; margin-top: 8px; padding: 10px 14px; border: 2px solid #0a0a0a; }
 .cargo .row:last-child { border-color: transparent; }
 .figure { font-size: 36px; line-height: 42px; font-weight: bold; white-space: nowrap; }
 .text { white-space: pre-wrap; }

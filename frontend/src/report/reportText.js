@@ -6,6 +6,9 @@ import {
   formatExactNumber,
 } from '@quartermean/core';
 
+export const FINDING_STATEMENT =
+  'From the initial and final draft surveys set out below, the weight of cargo in metric tonnes is found to be:';
+
 export const METHOD_STATEMENT =
   'Worked by the UN ECE draught survey code for coal cargoes, as applied in general practice. ' +
   'Table values are interpolated linearly and never extrapolated.';
@@ -36,5 +39,5 @@ export function describeMethod(survey) {
     formulas.push(
       'List correction = 6 × difference of the midships drafts × difference of their TPCs.',
     );
-  return [METHOD_STATEMENT, ...formulas, 'LCF is + forward.'].join(' ');
+  return [METHOD_STATEMENT, ...formulas, 'LCF is positive forward.'].join(' ');
 }

@@ -2,14 +2,15 @@ import {
   buildCargoLines,
   calculateSurvey,
   formatDate,
-  formatTonnes,
+  formatCargoWeight,
   getCargoDirection,
   listIdentifiers,
   listParticulars,
 } from '@quartermean/core';
 import { HALF_WIDTH, estimateRowHeight } from './blocks.js';
 import { markup } from './markup.js';
-import { METRICS } from './pageLayout.js';
+import { CONTENT_SIZE, METRICS } from './pageLayout.js';
+import { FINDING_STATEMENT } from './reportText.js';
 import { countLines } from './textWrapping.js';
 
 const FACT_VALUE_WIDTH = HALF_WIDTH - 120;
@@ -53,20 +54,32 @@ function createParticulars(survey) {
   };
 }
 
+function createStatement() {
+  return {
+    content: markup`<p class="statement">${FINDING_STATEMENT}</p>`,
+    height: 12 + estimateRowHeight([[FINDING_STATEMENT, CONTENT_SIZE.width]]),
+  };
+}
+
 function createCargoFigure(survey) {
   const { cargo } = calculateSurvey(survey);
   const lines = buildCargoLines(survey);
   return {
     content: markup`<div class="halves cargo">
-      <div><div class="overline">Cargo ${getCargoDirection(cargo)}</div><div class="figure">${formatTonnes(cargo && Math.abs(cargo))}</div></div>
+      <div><div class="overline">Cargo ${getCargoDirection(cargo)}</div><div class="figure">${formatCargoWeight(cargo)}</div></div>
       ${renderFacts(lines)}
     </div>`,
-    height: 36 + Math.max(METRICS.lineHeight + 42, estimateFactsHeight(lines)),
+    height: 32 + Math.max(METRICS.lineHeight + 42, estimateFactsHeight(lines)),
   };
 }
 
 export function createSummarySection(survey) {
   return {
-    blocks: [createLetterhead(survey), createParticulars(survey), createCargoFigure(survey)],
+    blocks: [
+      createLetterhead(survey),
+      createParticulars(survey),
+      createStatement(),
+      createCargoFigure(survey),
+    ],
   };
 }

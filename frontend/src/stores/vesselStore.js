@@ -20,6 +20,15 @@ export function createVesselStore({ vessels, createId }) {
     return findId(({ id }) => id === vesselId) ?? findIdByImo(vesselSnapshot.imo);
   }
 
+  /** Returns the id of the survey's vessel, first creating her from the snapshot if she is absent. */
+  function ensureVesselForSurvey(survey) {
+    const existingId = findIdForSurvey(survey);
+    if (existingId) return existingId;
+    const id = vessels.isIdTaken(survey.vesselId) ? createId() : survey.vesselId;
+    vessels.saveRecord({ ...survey.vesselSnapshot, id });
+    return id;
+  }
+
   /** Stores a fetched record in place of the device's copy. Ids are local to the device. */
   async function replaceWithShared(sharedVessel) {
     await vessels.saveRecord({ ...sharedVessel, id: findIdByImo(sharedVessel.imo) ?? createId() });
@@ -32,5 +41,12 @@ export function createVesselStore({ vessels, createId }) {
       await replaceWithShared(sharedVessel);
   }
 
-  return { ...vessels, findIdByImo, findIdForSurvey, replaceWithShared, cacheShared };
+  return {
+    ...vessels,
+    findIdByImo,
+    findIdForSurvey,
+    ensureVesselForSurvey,
+    replaceWithShared,
+    cacheShared,
+  };
 }

@@ -32,6 +32,11 @@ export function MarkSketchScreen({ form, updateForm }) {
     updateForm({ marks2: isEnabled ? form.marks : null, marks2FromDraft: null });
   }
 
+  function confirmMarks() {
+    if (form.areMarksUnconfirmed) updateForm({ areMarksUnconfirmed: false });
+    return exitButton.onPress();
+  }
+
   const stationCards = STATIONS.map((station) => (
     <StationCard
       key={`${marksField}-${station.key}`}
@@ -40,6 +45,7 @@ export function MarkSketchScreen({ form, updateForm }) {
       distance={marks[station.distanceField]}
       onChange={(distance) =>
         updateForm((current) => ({
+          areMarksUnconfirmed: false,
           [marksField]: { ...current[marksField], [station.distanceField]: distance },
         }))
       }
@@ -84,7 +90,12 @@ export function MarkSketchScreen({ form, updateForm }) {
             {error}
           </Typography>
         )}
-        <Button variant="primary" disabled={Boolean(error)} {...exitButton} />
+        <Button
+          variant="primary"
+          disabled={Boolean(error)}
+          label={exitButton.label}
+          onPress={confirmMarks}
+        />
       </Footer>
     </Screen>
   );

@@ -6,7 +6,7 @@ import {
   buildSheet,
   calculateSurvey,
   formatImo,
-  formatTonnes,
+  formatCargoWeight,
   getCargoDirection,
   listParticulars,
   runChecks,
@@ -94,7 +94,7 @@ export function CalculationSheetsScreen({ navigation, survey }) {
       </SplitView>
       <ResultBar
         label={`Cargo ${getCargoDirection(cargo) ?? ''}`}
-        figure={formatTonnes(cargo && Math.abs(cargo))}
+        figure={formatCargoWeight(cargo)}
         action={{
           label: 'Report',
           icon: 'document-text-outline',

@@ -1,4 +1,4 @@
-import { formatDate, formatImo, formatTonnes, getCargoDirection } from '@quartermean/core';
+import { formatDate, formatImo, formatCargoWeight, getCargoDirection } from '@quartermean/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Figure, Icon, IconButton, Touchable, Typography } from '../../components/index.js';
@@ -36,9 +36,9 @@ export const SurveyRow = memo(function SurveyRow({ summary, columnCount, onOpen,
           <Detail icon="calendar-outline" text={formatDate(date)} />
         </View>
         <Figure variant="figureLarge" style={styles.cargo}>
-          {formatTonnes(cargo && Math.abs(cargo))}
+          {formatCargoWeight(cargo)}{' '}
           <Typography variant="label" color={colors.secondary}>
-            {cargo ? ` ${getCargoDirection(cargo)}` : ''}
+            {getCargoDirection(cargo)}
           </Typography>
         </Figure>
       </Touchable>

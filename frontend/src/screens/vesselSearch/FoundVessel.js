@@ -1,6 +1,8 @@
 import { hasSameVesselContent } from '@quartermean/core';
 import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'zustand';
 import { Banner, Button, ButtonRow, VesselCard, VesselDiff } from '../../components/index.js';
+import { useStores } from '../../contexts/AppContext.js';
 import { useRevisionAdoption } from '../../hooks/useRevisions.js';
 import { useVesselActions } from '../../hooks/useVesselActions.js';
 import { formatTimestamp } from '../../lib/dates.js';
@@ -10,6 +12,8 @@ export function FoundVessel({ vessel, lookup: { value: sharedVessel } }) {
   const navigation = useNavigation();
   const { startSurvey, editVessel } = useVesselActions();
   const adoptRevision = useRevisionAdoption();
+  const { vesselForms } = useStores();
+  const hasUnsavedEdits = useStore(vesselForms, () => vesselForms.hasRecord(vessel.id));
   const hasDifferences = sharedVessel !== null && !hasSameVesselContent(vessel, sharedVessel);
 
   return (
@@ -23,6 +27,13 @@ export function FoundVessel({ vessel, lookup: { value: sharedVessel } }) {
           <VesselDiff title="This device → shared" before={vessel} after={sharedVessel} />
           <Button label="Take the shared data" onPress={() => adoptRevision(sharedVessel)} />
         </Banner>
+      )}
+      {hasUnsavedEdits && (
+        <Banner
+          tone="warning"
+          message="She has unsaved edits, which a survey will not use."
+          action={{ label: 'Finish', onPress: () => editVessel(vessel.id) }}
+        />
       )}
       <VesselCard vessel={vessel}>
         <Button label="Use this vessel" variant="primary" onPress={() => startSurvey(vessel)} />
