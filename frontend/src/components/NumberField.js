@@ -28,8 +28,8 @@ export function NumberField({
   value,
   onChange,
   range,
-  minDecimals = range.decimals,
-  unit = range.unit,
+  minDecimals,
+  isUnitHidden = false,
   error,
   ...fieldProps
 }) {
@@ -38,7 +38,8 @@ export function NumberField({
   // Typed text is shown only while it accounts for `value`, which the parent may change or refuse.
   const typedInput = typedText === null ? null : parseNumberInput(typedText, range);
   const input = typedInput?.value === value ? typedInput : null;
-  const valueText = value === null ? '' : formatExactNumber(value, minDecimals).replace('−', '-');
+  const valueText =
+    value === null ? '' : formatExactNumber(value, minDecimals ?? range.decimals).replace('−', '-');
   const text = input ? typedText : valueText;
 
   function handleChangeText(changedText) {
@@ -75,9 +76,9 @@ export function NumberField({
         )
       }
       trailing={
-        Boolean(unit) && (
+        !isUnitHidden && (
           <Typography variant="caption" style={styles.unit}>
-            {unit}
+            {range.unit}
           </Typography>
         )
       }

@@ -6,13 +6,14 @@ import { StorageErrorBanner } from './StorageErrorBanner.js';
 import { TitleBar } from './TitleBar.js';
 
 /** The frame of every screen: safe areas, keyboard avoidance, the header and write failures. */
-export function Screen({ header, tabs, children, ...titleBarProps }) {
+export function Screen({ title, subtitle, action, header, tabs, children }) {
   const hasRoomForBars = !useIsViewportShort();
   return (
     <SafeAreaView style={styles.safeArea}>
       {/* Android draws edge to edge and does not resize the window, so it needs padding too. */}
       <KeyboardAvoidingView behavior="padding" style={commonStyles.fill}>
-        {header ?? (hasRoomForBars && <TitleBar {...titleBarProps} />)}
+        {header ??
+          (hasRoomForBars && <TitleBar title={title} subtitle={subtitle} action={action} />)}
         <View role="main" style={styles.body}>
           <StorageErrorBanner />
           {tabs && hasRoomForBars && <View style={styles.tabs}>{tabs}</View>}

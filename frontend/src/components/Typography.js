@@ -1,14 +1,14 @@
 import { StyleSheet, Text } from 'react-native';
 import { colors, textStyles, tones } from '../theme.js';
 
-export function Typography({
-  variant = 'body',
-  tone,
-  color = tones[tone]?.color,
-  style,
-  ...props
-}) {
-  return <Text style={[styles.base, styles[variant], color && { color }, style]} {...props} />;
+export function Typography({ variant = 'body', tone, color, style, ...props }) {
+  const textColor = color ?? tones[tone]?.color;
+  return (
+    <Text
+      style={[styles.base, styles[variant], textColor && { color: textColor }, style]}
+      {...props}
+    />
+  );
 }
 
 /** A number. It never wraps: at large text sizes it shrinks to fit instead. */

@@ -12,7 +12,7 @@ import { APP_FILE_MIME_TYPE, CONFLICT_ACTIONS } from './useSurveyFile.js';
 
 export function useBackup() {
   const { files } = useServices();
-  const { surveys, dialogs } = useStores();
+  const { surveys, vessels, dialogs } = useStores();
   const catchErrors = useErrorDialog();
 
   async function createBackup() {

@@ -1,4 +1,5 @@
 import { hasSameVesselContent } from '@quartermean/core';
+import { useStore } from 'zustand';
 import { useStores } from '../contexts/AppContext.js';
 import { getTimestamp } from '../lib/dates.js';
 import { convertFormToVessel, findFormErrors, getFormImo } from '../lib/vesselForm.js';
@@ -8,7 +9,7 @@ import { useSnapshotUpdate } from './useSnapshotUpdate.js';
 export function useVesselSaving(form, surveyId) {
   const { applyEditedVessel } = useSnapshotUpdate(surveyId);
   const { vessels, vesselForms } = useStores();
-  const ownerId = vessels.findIdByImo(getFormImo(form));
+  const ownerId = useStore(vessels, () => vessels.findIdByImo(getFormImo(form)));
   const errors = findFormErrors(form, { isImoTaken: ownerId !== null && ownerId !== form.id });
 
   /** Resolves to the saved vessel, or to null if storage failed. The form is then retained. */

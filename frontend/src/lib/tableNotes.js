@@ -8,7 +8,7 @@ import {
 } from '@quartermean/core';
 import { groupItems, removeItem } from './arrays.js';
 import { updateRow } from './tableEdits.js';
-import { getTableFaults } from './vesselForm.js';
+import { getTableFaults } from './tableFaults.js';
 
 /*
  * A note marks cells of one row: `{ index, columns, tone, text, detail?, action? }`. Tone 'error'

@@ -3,13 +3,13 @@ import {
   MARK_DISTANCES_ERROR,
   MIN_TABLE_ROWS,
   findImoError,
-  findTableFaults,
   getFirstIssue,
   hasPositiveLengthBetweenMarks,
   memoizeByIdentity,
   normaliseImo,
   vesselSchema,
 } from '@quartermean/core';
+import { getTableFaults } from './tableFaults.js';
 
 /*
  * A vessel form is a vessel under edit: any number may be null, `imo` is the typed text, and a row
@@ -17,8 +17,6 @@ import {
  */
 
 const DEFAULT_TABLE_DENSITY = 1.025;
-
-export const getTableFaults = memoizeByIdentity(findTableFaults);
 
 export function createEmptyForm(id, imo) {
   return {

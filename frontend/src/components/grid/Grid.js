@@ -79,7 +79,7 @@ export function Grid({ rows, columns, notes, selection, ...rowProps }) {
           length: offsets[index + 1] - offsets[index],
         })}
         initialNumToRender={14}
-        windowSize={5}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         onLayout={handleLayout}
         onScroll={({ nativeEvent }) => (viewportRef.current.offset = nativeEvent.contentOffset.y)}

@@ -1,4 +1,5 @@
-import { RANGES, formatTonnes } from '@quartermean/core';
+import { RANGES, STANDARD_DEDUCTIBLE_NAMES, formatTonnes } from '@quartermean/core';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -10,21 +11,24 @@ import {
 } from '../../components/index.js';
 import { TOUCH_SIZE } from '../../theme.js';
 
-/** `resolved` is the deductible's entry in the working, which holds the sum of its tanks. */
-export function DeductibleRow({
+/** `label` and `tonnes` come from the working, where a deductible by tanks has their sum. */
+export const DeductibleRow = memo(function DeductibleRow({
   deductible,
-  resolved,
-  isStandard,
-  fieldProps,
+  index,
+  label,
+  tonnes,
+  nextField,
+  getFieldProps,
   onChange,
   onRemove,
   onOpenTanks,
 }) {
+  const tankSummary = tonnes === null ? 'Sound tanks' : formatTonnes(tonnes);
   return (
     <FieldRow minItemWidth={125}>
-      {isStandard ? (
+      {deductible.name === STANDARD_DEDUCTIBLE_NAMES[index] ? (
         <View style={styles.label}>
-          <Typography variant="label">{deductible.name}</Typography>
+          <Typography variant="label">{label}</Typography>
         </View>
       ) : (
         <TextField
@@ -32,32 +36,31 @@ export function DeductibleRow({
           visibleLabel={null}
           placeholder="Name"
           value={deductible.name}
-          onChangeText={(name) => onChange({ ...deductible, name })}
+          onChangeText={(name) => onChange(index, { ...deductible, name })}
           trailing={
-            <IconButton icon="close" label={`Remove ${resolved.name}`} onPress={onRemove} />
+            <IconButton icon="close" label={`Remove ${label}`} onPress={() => onRemove(index)} />
           }
         />
       )}
       {deductible.tankKind ? (
         <Button
-          label={resolved.tonnes === null ? 'Sound tanks' : formatTonnes(resolved.tonnes)}
-          aria-label={`${resolved.name} tanks: ${resolved.tonnes === null ? 'sound tanks' : formatTonnes(resolved.tonnes)}`}
-
+          label={tankSummary}
+          aria-label={`${label} tanks: ${tankSummary}`}
           onPress={() => onOpenTanks(deductible.tankKind)}
         />
       ) : (
         <NumberField
-          label={resolved.name}
+          label={label}
           visibleLabel={null}
-          unit={null}
+          isUnitHidden
           range={RANGES.tonnes}
-          value={deductible.tonnes}
-          onChange={(tonnes) => onChange({ ...deductible, tonnes })}
-          {...fieldProps}
+          value={tonnes}
+          onChange={(value) => onChange(index, { ...deductible, tonnes: value })}
+          {...getFieldProps(`deductible-${index}`, nextField)}
         />
       )}
     </FieldRow>
   );
-}
+});
 
 const styles = StyleSheet.create({ label: { justifyContent: 'center', minHeight: TOUCH_SIZE } });

@@ -1,34 +1,21 @@
-import {
-  LIMITS,
-  STANDARD_DEDUCTIBLE_NAMES,
-  TANK_KINDS,
-  getReadingContext,
-} from '@quartermean/core';
-import { useNavigation } from '@react-navigation/native';
+import { LIMITS, TANK_KINDS } from '@quartermean/core';
 import { ButtonRow, Card, Disclosure, SwitchRow } from '../../components/index.js';
-import { useStores } from '../../contexts/AppContext.js';
-import { removeItem, replaceItem } from '../../lib/arrays.js';
-import { findDeductibleFieldAfter, setTankMode } from '../../lib/deductibleEdits.js';
+import { useDeductibleActions } from '../../hooks/useDeductibleActions.js';
+import { findDeductibleFieldAfter } from '../../lib/deductibleEdits.js';
 import { DeductibleRow } from './DeductibleRow.js';
 
-export function DeductiblesCard({ survey, phase, getFieldProps, onChange }) {
-  const navigation = useNavigation();
-  const { dialogs } = useStores();
-  const { reading, working } = getReadingContext(survey, phase);
-  const { deductibles } = reading;
-  const setDeductibles = (nextDeductibles) => onChange({ deductibles: nextDeductibles });
+/** Leaves room for the row that switching to tanks may add for each kind. */
+const MAX_ADDED_COUNT = LIMITS.deductibles - Object.keys(TANK_KINDS).length;
 
-  async function copyFromInitial() {
-    const hasEntries = deductibles.some(({ tonnes, tankKind }) => tonnes || tankKind);
-    const question = {
-      title: 'Copy from the initial survey?',
-      message: 'This replaces the deductibles and tanks of the final survey.',
-      confirmLabel: 'Copy',
-    };
-    if (hasEntries && !(await dialogs.askConfirmation(question))) return;
-    onChange({ deductibles: survey.initial.deductibles, tankEntries: survey.initial.tankEntries });
-  }
-
+/** `resolvedDeductibles` are the `deductibles` as they stand in the working. */
+export function DeductiblesCard({
+  surveyId,
+  phase,
+  deductibles,
+  resolvedDeductibles,
+  getFieldProps,
+}) {
+  const actions = useDeductibleActions(surveyId, phase);
   return (
     <>
       <Card title="Deductibles, in tonnes">
@@ -36,17 +23,14 @@ export function DeductiblesCard({ survey, phase, getFieldProps, onChange }) {
           <DeductibleRow
             key={index}
             deductible={deductible}
-            resolved={working.deductibles[index]}
-            isStandard={deductible.name === STANDARD_DEDUCTIBLE_NAMES[index]}
-            fieldProps={getFieldProps(
-              `deductible-${index}`,
-              findDeductibleFieldAfter(deductibles, index),
-            )}
-            onChange={(changed) => setDeductibles(replaceItem(deductibles, index, changed))}
-            onRemove={() => setDeductibles(removeItem(deductibles, index))}
-            onOpenTanks={(kind) =>
-              navigation.navigate('TankSoundings', { surveyId: survey.id, phase, kind })
-            }
+            index={index}
+            label={resolvedDeductibles[index].name}
+            tonnes={resolvedDeductibles[index].tonnes}
+            nextField={findDeductibleFieldAfter(deductibles, index)}
+            getFieldProps={getFieldProps}
+            onChange={actions.changeDeductible}
+            onRemove={actions.removeDeductible}
+            onOpenTanks={actions.openTanks}
           />
         ))}
         <ButtonRow
@@ -54,13 +38,13 @@ export function DeductiblesCard({ survey, phase, getFieldProps, onChange }) {
             {
               label: 'Add other',
               icon: 'add',
-              disabled: deductibles.length >= LIMITS.deductibles - Object.keys(TANK_KINDS).length,
-              onPress: () => setDeductibles([...deductibles, { name: '', tonnes: null }]),
+              disabled: deductibles.length >= MAX_ADDED_COUNT,
+              onPress: actions.addDeductible,
             },
             phase === 'final' && {
               label: 'Copy from initial',
               icon: 'copy-outline',
-              onPress: copyFromInitial,
+              onPress: actions.copyFromInitial,
             },
           ]}
         />
@@ -74,7 +58,7 @@ export function DeductiblesCard({ survey, phase, getFieldProps, onChange }) {
             key={kind}
             title={`${label} tank by tank`}
             value={deductibles.some(({ tankKind }) => tankKind === kind)}
-            onChange={(isEnabled) => setDeductibles(setTankMode(deductibles, kind, isEnabled))}
+            onChange={(isEnabled) => actions.toggleTanks(kind, isEnabled)}
           />
         ))}
       </Disclosure>

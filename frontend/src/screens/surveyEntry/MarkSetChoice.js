@@ -9,7 +9,7 @@ import { Banner, RadioList, Typography } from '../../components/index.js';
 
 const BY_MEAN_DRAFT = { value: null, title: 'By the mean draft', detail: 'The standard rule' };
 
-export function MarkSetChoice({ vessel, reading, station, onChange }) {
+export function MarkSetChoice({ vessel, markSets, station, onChange }) {
   const question = `Which ${station.label.toLowerCase()} marks were read?`;
   const setOptions = [1, 2].map((markSet) => ({
     value: markSet,
@@ -22,10 +22,8 @@ export function MarkSetChoice({ vessel, reading, station, onChange }) {
       <RadioList
         label={question}
         options={[BY_MEAN_DRAFT, ...setOptions]}
-        value={reading.markSets[station.key]}
-        onChange={(markSet) =>
-          onChange({ markSets: { ...reading.markSets, [station.key]: markSet } })
-        }
+        value={markSets[station.key]}
+        onChange={(markSet) => onChange({ markSets: { ...markSets, [station.key]: markSet } })}
       />
     </>
   );
@@ -39,7 +37,12 @@ export function MarkSetQuestions({ vessel, reading, onChange }) {
       tone={reading.markSets[station.key] === null ? 'warning' : 'neutral'}
       message={`The ${station.label.toLowerCase()} draft and the mean draft lie on different sides of ${formatExactNumber(vessel.marks2FromDraft, 2)} m, where the marks change.`}
     >
-      <MarkSetChoice vessel={vessel} reading={reading} station={station} onChange={onChange} />
+      <MarkSetChoice
+        vessel={vessel}
+        markSets={reading.markSets}
+        station={station}
+        onChange={onChange}
+      />
     </Banner>
   ));
 }

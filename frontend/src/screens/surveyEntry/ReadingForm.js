@@ -6,14 +6,15 @@ import { useSurveyEditor } from '../../hooks/useSurveyEditor.js';
 import { useSurveyVessel } from '../../hooks/useSurveyVessel.js';
 import { findDeductibleFieldAfter } from '../../lib/deductibleEdits.js';
 import { spacing } from '../../theme.js';
+import { ConditionsDisclosure } from './ConditionsDisclosure.js';
 import { DeductiblesCard } from './DeductiblesCard.js';
 import { DraftPlan } from './DraftPlan.js';
 import { MarkSetQuestions } from './MarkSetChoice.js';
+import { MethodDisclosure } from './MethodDisclosure.js';
 import { OutsideTableBanner } from './OutsideTableBanner.js';
-import { ConditionsDisclosure, MethodDisclosure } from './ReadingOptions.js';
 
 export function ReadingForm({ survey, phase }) {
-  const { updateReading } = useSurveyEditor(survey.id);
+  const { updateSurvey, updateReading } = useSurveyEditor(survey.id);
   const { editVessel } = useSurveyVessel(survey);
   const { focusField, getFieldProps } = useFieldFocus();
   useFocusParam(focusField);
@@ -46,13 +47,26 @@ export function ReadingForm({ survey, phase }) {
         />
       </Card>
       <DeductiblesCard
-        survey={survey}
+        surveyId={survey.id}
         phase={phase}
+        deductibles={reading.deductibles}
+        resolvedDeductibles={working.deductibles}
         getFieldProps={getFieldProps}
+      />
+      <ConditionsDisclosure
+        date={reading.date}
+        time={reading.time}
+        seaState={reading.seaState}
         onChange={changeReading}
       />
-      <ConditionsDisclosure reading={reading} onChange={changeReading} />
-      <MethodDisclosure survey={survey} phase={phase} onChange={changeReading} />
+      <MethodDisclosure
+        vessel={vessel}
+        options={survey.options}
+        markSets={reading.markSets}
+        allowReducedMtcSpan={reading.allowReducedMtcSpan}
+        onChangeSurvey={updateSurvey}
+        onChange={changeReading}
+      />
       <Card style={{ paddingVertical: spacing.xs }}>
         <ListItem
           title="Vessel data"

@@ -1,10 +1,4 @@
-import {
-  PHASES,
-  PHASE_LABELS,
-  calculateSurvey,
-  findDoubtsInUse,
-  formatTonnes,
-} from '@quartermean/core';
+import { PHASE_LABELS, calculateSurvey, findDoubtsInUse, formatTonnes } from '@quartermean/core';
 import { useDeferredValue } from 'react';
 import { ResultBar, Screen, SegmentedControl, SplitView } from '../../components/index.js';
 import { LiveWorking } from './LiveWorking.js';
@@ -23,30 +17,40 @@ function describeResult(vessel, working) {
     : null;
 }
 
+function PhaseTabs({ phase, isInitialDone, isFinalDone, onChange }) {
+  const options = [
+    { value: 'initial', label: PHASE_LABELS.initial, icon: isInitialDone && 'checkmark-circle' },
+    { value: 'final', label: PHASE_LABELS.final, icon: isFinalDone && 'checkmark-circle' },
+  ];
+  return (
+    <SegmentedControl
+      isTabList
+      label="Survey"
+      options={options}
+      value={phase}
+      onChange={onChange}
+    />
+  );
+}
+
 export function SurveyEntryScreen({ navigation, route, survey }) {
+  const { surveyId } = route.params;
   const phase = route.params.phase === 'final' ? 'final' : 'initial';
   const { workings } = calculateSurvey(survey);
   // The inputs and the net displacement update first; the long working follows.
   const deferredSurvey = useDeferredValue(survey);
 
   const selectPhase = (nextPhase) => navigation.setParams({ phase: nextPhase });
-  const openSheets = () =>
-    navigation.navigate('CalculationSheets', { surveyId: survey.id }, { pop: true });
-  const phaseOptions = PHASES.map((value) => ({
-    value,
-    label: PHASE_LABELS[value],
-    icon: workings[value].netDisplacement !== null && 'checkmark-circle',
-  }));
+  const openSheets = () => navigation.navigate('CalculationSheets', { surveyId }, { pop: true });
 
   return (
     <Screen
       title="Draft survey"
       tabs={
-        <SegmentedControl
-          isTabList
-          label="Survey"
-          options={phaseOptions}
-          value={phase}
+        <PhaseTabs
+          phase={phase}
+          isInitialDone={workings.initial.netDisplacement !== null}
+          isFinalDone={workings.final.netDisplacement !== null}
           onChange={selectPhase}
         />
       }

@@ -1,15 +1,6 @@
 import { formatDraftRange, pickHydroRow, reinterpretLcf } from '@quartermean/core';
 import { useCallback, useMemo, useRef } from 'react';
-import {
-  Banner,
-  Button,
-  ButtonRow,
-  EmptyState,
-  Footer,
-  Screen,
-  ScrollArea,
-} from '../../components/index.js';
-import { useLayout } from '../../hooks/useLayout.js';
+import { Banner, Button, EmptyState, Footer, Screen, ScrollArea } from '../../components/index.js';
 import { useSectionExit } from '../../hooks/useSectionExit.js';
 import { useTableAudit } from '../../hooks/useTableAudit.js';
 import { useTableUndo } from '../../hooks/useTableUndo.js';
@@ -19,14 +10,14 @@ import { listDoubtNotes, listFaultNotes } from '../../lib/tableNotes.js';
 import { findTableError } from '../../lib/vesselForm.js';
 import { HydrostaticCurves } from './HydrostaticCurves.js';
 import { LcfConfirmation, STORED_LCF_CONVENTION } from './LcfConfirmation.js';
+import { RowSourceButtons } from './RowSourceButtons.js';
 import { TableEditor } from './TableEditor.js';
 import { useTableMenu } from './useTableMenu.js';
 
-export function HydrostaticTableScreen({ navigation, route, form, updateForm }) {
+export function HydrostaticTableScreen({ route, form, updateForm }) {
   const { rows, lbp } = form;
   // `from` and `to` are the drafts that a survey needs. A URL gives all three as strings.
   const { draft, from, to } = route.params;
-  const { isNarrow } = useLayout();
   const editorRef = useRef(null);
   const exitButton = useSectionExit(form, 'Save table');
   const { replaceRows, undo } = useTableUndo(form, updateForm);
@@ -56,20 +47,6 @@ export function HydrostaticTableScreen({ navigation, route, form, updateForm }) 
       ),
     );
   }
-
-  const sourceButtons = [
-    {
-      label: 'Photograph',
-      icon: !isNarrow && 'camera-outline',
-      onPress: () => navigation.navigate('TablePhotograph', { vesselId: form.id }),
-    },
-    {
-      label: 'Import',
-      icon: !isNarrow && 'document-text-outline',
-      onPress: () => navigation.navigate('TableImport', { vesselId: form.id }),
-    },
-    { label: 'Add row', icon: !isNarrow && 'add', onPress: () => editorRef.current.appendRow() },
-  ];
 
   return (
     <Screen
@@ -107,7 +84,7 @@ export function HydrostaticTableScreen({ navigation, route, form, updateForm }) 
                 action={{ label: 'Undo', onPress: undo.onPress }}
               />
             )}
-            <ButtonRow buttons={sourceButtons} />
+            <RowSourceButtons vesselId={form.id} onAddRow={() => editorRef.current.appendRow()} />
           </>
         }
         emptyState={

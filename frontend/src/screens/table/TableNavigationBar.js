@@ -24,7 +24,7 @@ export function TableNavigationBar({ rowCount, notes, onGoToDraft, onNextNote })
         label="Go to draft"
         visibleLabel={null}
         placeholder="Go to draft"
-        unit={null}
+        isUnitHidden
         inputStyle={styles.input}
         range={RANGES.tableDraft}
         value={draft}

@@ -7,7 +7,8 @@ import {
   vesselSchema,
 } from '@quartermean/core';
 import * as z from 'zod';
-import { ROWS_CODEC, splitIntoChunks } from './rowEncoding.js';
+import { createChunker } from '../../lib/createChunker.js';
+import { ROWS_CODEC } from './rowEncoding.js';
 
 /*
  * A record type defines:
@@ -15,6 +16,8 @@ import { ROWS_CODEC, splitIntoChunks } from './rowEncoding.js';
  * - `encode(record, toBlobKey)` and `decode(data, fromBlobKey)`: the stored form. Both callbacks
  *   take an optional codec and map null to null. `decode` throws if the record is damaged.
  */
+
+const splitIntoChunks = createChunker({ overlap: 0 });
 
 const getTankList = memoizeByIdentity((tanks) => tanks.map(({ calibration, ...tank }) => tank));
 
@@ -124,7 +127,7 @@ export const VESSEL_FORM_RECORD = {
   ...vesselSummary,
   encode: (form, toBlobKey) => ({
     ...form,
-    rows: splitIntoChunks(form.rows).map((chunk) => toBlobKey(chunk, ROWS_CODEC)),
+    rows: splitIntoChunks(form.rows).map(({ rows }) => toBlobKey(rows, ROWS_CODEC)),
     tanks: encodeTanks(form.tanks, toBlobKey),
   }),
   decode: (data, fromBlobKey) => ({

@@ -1,5 +1,3 @@
-const ROWS_PER_CHUNK = 100;
-
 /** Tuples are half the size of objects. A sixth element marks a typed, unconfirmed LCF. */
 export const ROWS_CODEC = {
   encode: (rows) =>
@@ -13,19 +11,3 @@ export const ROWS_CODEC = {
       return isLcfUnconfirmed ? { ...row, isLcfUnconfirmed } : row;
     }),
 };
-
-const chunkByFirstRow = new WeakMap();
-
-/** Splits `rows` into chunks. An unchanged chunk keeps its identity, and so is not hashed again. */
-export function splitIntoChunks(rows) {
-  const chunks = [];
-  for (let start = 0; start < rows.length; start += ROWS_PER_CHUNK) {
-    const chunk = rows.slice(start, start + ROWS_PER_CHUNK);
-    const previous = chunkByFirstRow.get(chunk[0]);
-    const isUnchanged =
-      previous?.length === chunk.length && previous.every((row, index) => row === chunk[index]);
-    if (!isUnchanged) chunkByFirstRow.set(chunk[0], chunk);
-    chunks.push(isUnchanged ? previous : chunk);
-  }
-  return chunks;
-}
