@@ -7,6 +7,7 @@ import {
   getCargoDirection,
 } from '@quartermean/core';
 import { View } from 'react-native';
+import { useLayout } from '../hooks/useLayout.js';
 import { colors, commonStyles } from '../theme.js';
 import { Banner } from './Banner.js';
 import { Card } from './Card.js';
@@ -14,6 +15,7 @@ import { Figure, Typography } from './Typography.js';
 import { ValueList } from './ValueList.js';
 
 export function CargoCard({ survey }) {
+  const { hasLargeText } = useLayout();
   const { cargo, workings } = calculateSurvey(survey);
   const hasDoubts = PHASES.some(
     (phase) => findDoubtsInUse(survey.vesselSnapshot, workings[phase]).length > 0,
@@ -21,7 +23,9 @@ export function CargoCard({ survey }) {
   return (
     <Card title={survey.cargoName ? `Cargo: ${survey.cargoName}` : 'Cargo'} testID="cargo-card">
       <View testID="cargo-figure" style={commonStyles.spreadRow}>
-        <Figure variant="figureDisplay">{formatCargoWeight(cargo)}</Figure>
+        <Figure variant={hasLargeText ? 'figureLarge' : 'figureDisplay'}>
+          {formatCargoWeight(cargo)}
+        </Figure>
         <Typography variant="title" color={colors.accent}>
           {getCargoDirection(cargo)}
         </Typography>

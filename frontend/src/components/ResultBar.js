@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../hooks/useLayout.js';
 import { commonStyles } from '../theme.js';
 import { Button } from './Button.js';
 import { Footer } from './Footer.js';
@@ -6,6 +7,7 @@ import { Figure, Typography } from './Typography.js';
 
 /** Keeps a figure and the next step in view while typing. `note` is `{ text, tone }`. */
 export function ResultBar({ label, figure, note, action, testID }) {
+  const { hasLargeText } = useLayout();
   return (
     <Footer>
       <View style={commonStyles.spreadRow}>
@@ -15,7 +17,12 @@ export function ResultBar({ label, figure, note, action, testID }) {
             {figure}
           </Figure>
         </View>
-        <Button variant="primary" {...action} />
+        <Button
+          variant="primary"
+          isIconOnly={hasLargeText}
+          icon={hasLargeText && 'arrow-forward'}
+          {...action}
+        />
       </View>
       {note && (
         <Typography variant="captionBold" tone={note.tone} style={styles.note}>

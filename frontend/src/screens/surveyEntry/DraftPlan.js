@@ -33,7 +33,7 @@ const DraftField = memo(function DraftField({
 });
 
 export function DraftPlan({ reading, draftsOutsideTable, getFieldProps, onChange }) {
-  const hasLargeText = useLayout().fontScale > 1.3;
+  const { hasLargeText } = useLayout();
 
   return (
     <Card>

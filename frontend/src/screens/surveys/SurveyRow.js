@@ -35,12 +35,12 @@ export const SurveyRow = memo(function SurveyRow({ summary, columnCount, onOpen,
           {port ? <Detail icon="location-outline" text={port} /> : null}
           <Detail icon="calendar-outline" text={formatDate(date)} />
         </View>
-        <Figure variant="figureLarge" style={styles.cargo}>
-          {formatCargoWeight(cargo)}{' '}
+        <View style={styles.cargo}>
+          <Figure variant="figureLarge">{formatCargoWeight(cargo)}</Figure>
           <Typography variant="label" color={colors.secondary}>
             {getCargoDirection(cargo)}
           </Typography>
-        </Figure>
+        </View>
       </Touchable>
       <IconButton
         icon="trash-outline"
@@ -57,6 +57,12 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
   details: { ...commonStyles.spreadRow, justifyContent: 'flex-start' },
   detail: { ...commonStyles.row, gap: spacing.xs, maxWidth: '100%' },
-  cargo: { marginTop: 'auto', paddingTop: spacing.xs, marginRight: TOUCH_SIZE - spacing.md },
+  cargo: {
+    ...commonStyles.spreadRow,
+    justifyContent: 'flex-start',
+    marginTop: 'auto',
+    paddingTop: spacing.xs,
+    marginRight: TOUCH_SIZE - spacing.md,
+  },
   deleteButton: { position: 'absolute', right: 0, bottom: 0 },
 });
