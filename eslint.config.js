@@ -30,7 +30,13 @@ function restrictImports(files, patterns) {
 }
 
 export default defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', '.build/', 'frontend/{android,ios}/', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/.build/',
+    'frontend/{android,ios}/',
+    'test-results/',
+  ]),
   js.configs.recommended,
   { ignores: ['core/**', 'frontend/src/**'], languageOptions: { globals: globals.node } },
   { files: TEST_FILES, languageOptions: { globals: globals.node } },

@@ -20,9 +20,9 @@ export function runExpo(args, env = {}) {
   });
 }
 
-/** Builds production bundles into frontend/dist/`name`, and returns that directory. */
+/** Builds production bundles into frontend/.build/`name`, and returns that directory. */
 export function exportApp({ name, apiUrl, args }) {
-  const outputDirectory = `${FRONTEND_DIRECTORY}dist/${name}`;
+  const outputDirectory = `${FRONTEND_DIRECTORY}.build/${name}`;
   // Metro caches inlined environment variables, hence --clear.
   runExpo(['export', '--clear', '--output-dir', outputDirectory, ...args], {
     EXPO_PUBLIC_API_URL: apiUrl,
