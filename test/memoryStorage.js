@@ -15,12 +15,10 @@ export function createMemoryStorage(initialEntries = []) {
       storage.writtenBytes += Buffer.byteLength(key + text);
       storage.values.set(key, text);
     },
-    async removeItem(key) {
-      storage.values.delete(key);
-    },
+
     getAllKeys: async () => [...storage.values.keys()],
     multiGet: (keys) => Promise.all(keys.map(async (key) => [key, await storage.getItem(key)])),
-    multiRemove: (keys) => Promise.all(keys.map(storage.removeItem)),
+    multiRemove: async (keys) => keys.forEach((key) => storage.values.delete(key)),
   };
   return storage;
 }

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
@@ -6,6 +5,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { v4 as createUuid } from 'uuid';
 import * as files from './files';
 import { loadFonts } from './fonts.js';
+import { createKeyValueStore } from './keyValueStore.js';
 import { subscribeToConnectivity } from './network';
 import * as pdf from './pdf';
 import * as photos from './photos.js';
@@ -14,7 +14,7 @@ import * as photos from './photos.js';
 export function createDeviceServices() {
   return {
     appVersion: Constants.expoConfig.version,
-    keyValueStore: AsyncStorage,
+    keyValueStore: createKeyValueStore(),
     files,
     pdf,
     photos,

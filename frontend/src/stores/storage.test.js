@@ -115,6 +115,22 @@ describe('a failed write', () => {
     expect(stores.writeQueue.getState().error.message).toMatch(/full/);
   });
 
+  test('keeps the previous blobs although the store reads back the unwritten value', async () => {
+    const { getItem, setItem } = storage;
+    const cache = new Map();
+    storage.getItem = async (key) => cache.get(key) ?? getItem(key);
+    storage.setItem = (key, text) => {
+      cache.set(key, text);
+      return setItem(key, text);
+    };
+    storage.failWrite = (key) => key === SURVEY_KEY;
+    await stores.surveys.updateContent('a', changes);
+    await stores.writeQueue.retryWrites();
+
+    cache.clear();
+    expect(await reloadSurvey()).toEqual(survey);
+  });
+
   test('is completed by a retry', async () => {
     storage.failWrite = (key) => key === SURVEY_KEY;
     await stores.surveys.updateContent('a', changes);

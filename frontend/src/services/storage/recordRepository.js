@@ -16,6 +16,10 @@ function parseStoredRecord(text) {
 
 /** Stores each record as `{ version, summary, data }` under its own key of an AsyncStorage. */
 export function createRecordRepository(keyValueStore) {
+  // For each record with an unconfirmed write, the blobs of its last durable version. After a failed
+  // write, iOS reads back the unwritten value from its cache, which hides them from the cleanup.
+  const durableBlobKeys = new Map();
+
   async function readEntries(keys) {
     return keys.length > 0 ? keyValueStore.multiGet(keys) : [];
   }
@@ -77,21 +81,27 @@ export function createRecordRepository(keyValueStore) {
     for (const [blobKey, text] of textByBlobKey) {
       if (!storedBlobKeys.includes(blobKey)) await keyValueStore.setItem(blobKey, text);
     }
+    if (!durableBlobKeys.has(key)) durableBlobKeys.set(key, storedBlobKeys);
     await keyValueStore.setItem(
       key,
       JSON.stringify({ version: FORMAT_VERSION, summary: type.summarise(record), data }),
     );
+    durableBlobKeys.delete(key);
     return storedBlobKeys.filter((blobKey) => !textByBlobKey.has(blobKey)).length;
   }
 
   async function removeRecord(type, id) {
-    await keyValueStore.removeItem(getRecordKey(type, id));
+    const key = getRecordKey(type, id);
+    await keyValueStore.multiRemove([key]);
+    durableBlobKeys.delete(key);
   }
 
   /** Must not run concurrently with writeRecord. */
   async function removeUnusedBlobs() {
     const records = await readEntries(await listKeys(RECORD_PREFIX));
-    const usedKeys = new Set(records.flatMap(([, text]) => findBlobKeys(text)));
+    const usedKeys = new Set(
+      [...records.map(([, text]) => findBlobKeys(text)), ...durableBlobKeys.values()].flat(),
+    );
     const unusedKeys = (await listKeys(BLOB_PREFIX)).filter((key) => !usedKeys.has(key));
     if (unusedKeys.length > 0) await keyValueStore.multiRemove(unusedKeys);
   }
