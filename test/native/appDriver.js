@@ -11,6 +11,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   await AsyncStorage.clear();
+  Paths.document.list().forEach((entry) => entry.delete());
 });
 
 /** Runs pending promises and the timers of the next second. */

@@ -63,6 +63,8 @@ jest.mock('expo-image-manipulator', () => {
 });
 
 beforeEach(() => {
+  // React Native's TextInput mock lacks this method.
+  jest.requireActual('react-native').TextInput.prototype.setSelection = jest.fn();
   jest.spyOn(console, 'error');
   jest.spyOn(console, 'warn');
 });

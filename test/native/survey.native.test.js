@@ -1,5 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure as configureNetInfo } from '@react-native-community/netinfo';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform, TextInput } from 'react-native';
 import { buildReading, buildVessel } from '../builders.js';
 import { createFakeVesselApi } from '../fakeVesselApi.js';
 import publishedCases from '../fixtures/published-surveys.json';
@@ -32,6 +34,33 @@ test('a reading survives a restart', async () => {
   await pressButton(/^IMO 1000019/);
   await pressButton('Sheets');
   expect(screen.getByTestId('line-net-displacement')).toHaveTextContent(/11000\.000/);
+});
+
+test('surveys return after AsyncStorage resets its database, which only Android does', async () => {
+  await startSurvey();
+  screen.unmount();
+  await AsyncStorage.clear();
+
+  await launchApp();
+  expect(screen.queryAllByTestId('survey-row')).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('a deleted survey does not return after a database reset', async () => {
+  await startSurvey();
+  await pressButton('Back');
+  await pressButton('Delete survey of Test Carrier');
+  await pressButton('Delete');
+  screen.unmount();
+  await AsyncStorage.clear();
+
+  await launchApp();
+  expect(screen.getByText('No surveys yet')).toBeOnTheScreen();
+});
+
+test('focusing a number selects it, so that typing replaces it', async () => {
+  await startSurvey();
+  fireEvent(screen.getByLabelText('Ballast'), 'focus');
+  expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(0, 1);
 });
 
 test('a draft field has a decimal pad whose Next key keeps the keyboard open', async () => {

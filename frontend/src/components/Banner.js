@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { commonStyles, spacing, tones } from '../theme.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
@@ -6,6 +7,7 @@ import { Typography } from './Typography.js';
 
 /** `action` is the props of a short button beside the message; `children` go below it. */
 export function Banner({ tone, title, message, action, children, testID }) {
+  useAnnouncement(tone === 'error' && title);
   const { color, background, icon } = tones[tone];
   return (
     <View

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { TOUCH_SIZE, colors, commonStyles, spacing, tones } from '../theme.js';
 import { Typography } from './Typography.js';
 
@@ -13,6 +14,7 @@ export function FieldFrame({
   style,
   children,
 }) {
+  useAnnouncement(error);
   return (
     <View ref={ref} collapsable={false} style={[styles.field, style]}>
       {label ? <Typography variant="label">{label}</Typography> : null}

@@ -30,10 +30,13 @@ export function NumberField({
   range,
   minDecimals,
   isUnitHidden = false,
+  subjectKey,
   error,
   ...fieldProps
 }) {
-  const [typedText, setTypedText] = useState(null);
+  const [typed, setTyped] = useState({ subjectKey, text: null });
+  const typedText = typed.subjectKey === subjectKey ? typed.text : null;
+  const setTypedText = (nextText) => setTyped({ subjectKey, text: nextText });
 
   // Typed text is shown only while it accounts for `value`, which the parent may change or refuse.
   const typedInput = typedText === null ? null : parseNumberInput(typedText, range);
@@ -63,7 +66,8 @@ export function NumberField({
       error={(input && describeInputError(text, input, range)) ?? error}
       inputMode="decimal"
       maxLength={MAX_TEXT_LENGTH}
-      selectTextOnFocus
+      shouldSelectOnFocus
+      subjectKey={subjectKey}
       inputStyle={styles.input}
       leading={
         range.min < 0 && (

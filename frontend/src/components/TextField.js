@@ -1,5 +1,12 @@
 import { LIMITS } from '@quartermean/core';
-import { useContext, useImperativeHandle, useRef, useState } from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 import { RevealFieldContext } from '../contexts/RevealFieldContext.js';
 import { TOUCH_SIZE, colors, fonts, spacing } from '../theme.js';
@@ -8,10 +15,14 @@ import { FieldFrame } from './FieldFrame.js';
 /**
  * With `onNext`, the return key reads "Next" and keeps the keyboard open; otherwise it reads
  * "Done". iOS shows the same key above its number pads, which have none of their own.
+ *
+ * A field that edits one value after another passes a new `subjectKey` for each. It then takes focus
+ * and selects its text without remounting, which would close the keyboard.
  */
 export function TextField({
   ref,
-  selectTextOnFocus = false,
+  shouldSelectOnFocus = false,
+  subjectKey,
   label,
   visibleLabel = label,
   hint,
@@ -32,12 +43,23 @@ export function TextField({
 
   useImperativeHandle(ref, () => inputRef.current);
 
-  // Android's own selectTextOnFocus also selects on the next layout, which can be in mid-number.
-  const selectsNatively = Platform.OS !== 'android';
+  // React Native's selectTextOnFocus is unsafe for numbers: iOS ignores it on autoFocus, and Android
+  // selects again on the next layout, which can be in mid-number.
+  function selectText() {
+    if (Platform.OS === 'web') inputRef.current.select();
+    else inputRef.current.setSelection(0, inputProps.value.length);
+  }
+
+  const handleSubjectChange = useEffectEvent(() => {
+    inputRef.current.focus();
+    selectText();
+  });
+  useEffect(() => {
+    if (subjectKey !== undefined) handleSubjectChange();
+  }, [subjectKey]);
 
   function handleFocus() {
-    if (selectTextOnFocus && !selectsNatively)
-      inputRef.current.setSelection(0, inputProps.value.length);
+    if (shouldSelectOnFocus) selectText();
     setFocused(true);
     revealField?.(frameRef.current);
   }
@@ -69,7 +91,7 @@ export function TextField({
       {leading}
       <TextInput
         ref={inputRef}
-        selectTextOnFocus={selectTextOnFocus && selectsNatively}
+
         aria-label={label}
         aria-invalid={Boolean(error)}
         autoComplete="off"

@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { colors, radii, spacing } from '../theme.js';
 import { Typography } from './Typography.js';
 
 const VISIBLE_MS = 2500;
 
 function Notice({ text1 }) {
+  useAnnouncement(text1);
   return (
-    <View role="status" aria-live="polite" style={styles.notice}>
+    <View role="status" style={styles.notice}>
       <Typography variant="label" color={colors.onPrimary}>
         {text1}
       </Typography>

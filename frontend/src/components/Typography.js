@@ -12,8 +12,21 @@ export function Typography({ variant = 'body', tone, color, style, ...props }) {
 }
 
 /** A number. It never wraps: at large text sizes it shrinks to fit instead. */
-export function Figure({ variant = 'figure', ...props }) {
-  return <Typography variant={variant} numberOfLines={1} adjustsFontSizeToFit {...props} />;
+export function Figure({ variant = 'figure', style, ...props }) {
+  return (
+    <Typography
+      variant={variant}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={[styles.fitted, style]}
+      {...props}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ base: { color: colors.primary }, ...textStyles });
+const styles = StyleSheet.create({
+  base: { color: colors.primary },
+  // A fixed line height cannot shrink, so iOS would reduce the font to its minimum trying to fit it.
+  fitted: { lineHeight: null },
+  ...textStyles,
+});

@@ -5,6 +5,7 @@ import {
   readBackupFile,
   writeBackupFile,
 } from '@quartermean/core';
+import { Progress } from '../components/index.js';
 import { useServices, useStores } from '../contexts/AppContext.js';
 import { formatLocalDate } from '../lib/dates.js';
 import { useErrorDialog } from './useErrorDialog.js';
@@ -15,11 +16,21 @@ export function useBackup() {
   const { surveys, vessels, dialogs } = useStores();
   const catchErrors = useErrorDialog();
 
+  function showProgress(title) {
+    dialogs.showDialog({
+      title,
+      content: <Progress message="Many surveys can take a minute." />,
+      dismissLabel: 'Hide',
+    });
+  }
+
   async function createBackup() {
-    const readableSurveys = await surveys.readAllSurveys();
+    showProgress('Backing up');
+    const text = writeBackupFile(await surveys.readAllSurveys());
+    dialogs.closeDialog();
     await files.shareTextFile({
       fileName: `Quartermean backup ${formatLocalDate(new Date())}.${BACKUP_FILE.extension}`,
-      text: writeBackupFile(readableSurveys),
+      text,
       mimeType: APP_FILE_MIME_TYPE,
     });
     const damagedCount = surveys.getState().damagedIds.length;
@@ -51,6 +62,7 @@ export function useBackup() {
     const file = await files.pickFile();
     if (!file) return;
     assertFileSize(file.size, BACKUP_FILE);
+    showProgress('Restoring');
     const warnings = [];
     const groups = await groupByImportStatus(
       readBackupFile(await file.text(), { onWarning: (message) => warnings.push(message) }),

@@ -72,7 +72,7 @@ export function useSurveyFile() {
     });
     if (warnings.length > 0) await dialogs.showMessage('This file was altered', warnings[0]);
     const surveyId = await storeSurvey(survey);
-    if (surveyId) navigation.navigate('CalculationSheets', { surveyId });
+    if (surveyId) navigation.navigate('CalculationSheets', { surveyId }, { pop: true });
   }
 
   return {

@@ -6,7 +6,8 @@ import { PAGE_MARGIN_POINTS, PAGE_RULE, PAGE_SIZE_POINTS } from '../report/pageL
 
 /** Android takes margins from the CSS page rule. iOS takes `margins`, and must not apply both. */
 function getPrintOptions(html) {
-  if (Platform.OS !== 'ios') return { html, ...PAGE_SIZE_POINTS };
+  // Without textZoom, Android scales the report by the phone's font size and its pages overflow.
+  if (Platform.OS !== 'ios') return { html, ...PAGE_SIZE_POINTS, textZoom: 100 };
   const margin = PAGE_MARGIN_POINTS;
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
   return { html: html.replace(PAGE_RULE, ''), ...PAGE_SIZE_POINTS, margins };

@@ -19,7 +19,7 @@ export function CellEditor({ selection, label, tools = [], onDone, ...fieldProps
       </View>
       <View style={styles.inputRow}>
         <NumberField
-          key={`${selection.index}-${selection.column}`}
+          subjectKey={`${selection.index}-${selection.column}`}
           autoFocus
           label={label}
           visibleLabel={null}

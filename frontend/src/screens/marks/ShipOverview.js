@@ -20,6 +20,7 @@ export function ShipOverview({ lbp, marks }) {
 
   return (
     <View
+      accessible
       role="img"
       aria-label="Side profile of the ship with her draft marks"
       onLayout={handleLayout}

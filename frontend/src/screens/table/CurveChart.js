@@ -44,6 +44,7 @@ export function CurveChart({ rows, column, doubtedRows }) {
   return (
     <Card title={column === 'lcf' ? 'LCF, + forward' : label}>
       <View
+        accessible
         role="img"
         aria-label={`${label} from ${min} to ${max} ${range.unit}`}
         onLayout={handleLayout}
