@@ -3,7 +3,7 @@ import { checkHeadTrim, checkList, checkSag, checkSideDifferences } from './draf
 import { checkDoubtedRows, checkLcfConvention, checkRowSpacing } from './tableChecks.js';
 import {
   checkConstant,
-  checkFuelIncrease,
+  checkConsumables,
   checkNegativeNet,
   checkShoreDifference,
   checkTankCapacities,
@@ -19,7 +19,7 @@ const READING_CHECKS = [
   checkDoubtedRows,
   checkRowSpacing,
 ];
-const SURVEY_CHECKS = [checkLcfConvention, checkConstant, checkShoreDifference, checkFuelIncrease];
+const SURVEY_CHECKS = [checkLcfConvention, checkConstant, checkShoreDifference, checkConsumables];
 
 /**
  * Returns the advisory findings on a survey. They never block or alter a figure.

@@ -77,7 +77,16 @@ test('reports more fuel at the end than at the start', () => {
     initial: buildReading({ fwd: 5.5, deductibles: [{ name: 'Fuel oil', tonnes: 300 }] }),
     final: buildReading({ fwd: 9, deductibles: [{ name: 'Fuel oil', tonnes: 380 }] }),
   });
-  expect(findByCode(survey, 'fuel-0')).toMatchObject({ field: 'deductible-0', tonnes: 80 });
+  expect(findByCode(survey, 'consumable-Fuel oil')).toMatchObject({
+    field: 'deductible-0',
+    tonnes: 80,
+  });
+});
+
+test('reports a consumable that was left at 0 in the final survey', () => {
+  const deductibles = realLoading.final.deductibles.with(1, { name: 'Fresh water', tonnes: 0 });
+  const survey = buildRealLoading({ final: { ...realLoading.final, deductibles } });
+  expect(runChecks(survey)).toMatchObject([{ phase: 'final', field: 'deductible-1', tonnes: 247 }]);
 });
 
 test('values a reversed LCF sign at its effect on the cargo', () => {

@@ -1,5 +1,6 @@
 import { formatNumber, formatTonnes } from '../numbers/formatting.js';
-import { FUEL_NAMES } from '../survey/deductibles.js';
+import { PHASES } from '../survey/calculateSurvey.js';
+import { CONSUMABLE_NAMES, FUEL_NAMES } from '../survey/deductibles.js';
 
 /** The customary tolerance between a draft survey and the shore figure. */
 const MAX_SHORE_DIFFERENCE_PERCENT = 0.5;
@@ -57,17 +58,34 @@ export function checkShoreDifference({ figures: { shoreDifference } }) {
   ];
 }
 
-export function checkFuelIncrease({ figures: { workings } }) {
-  return workings.final.deductibles.flatMap(({ name, tonnes }, index) => {
-    const initialTonnes = workings.initial.deductibles.find((item) => item.name === name)?.tonnes;
-    if (!FUEL_NAMES.includes(name) || tonnes === null || initialTonnes == null) return [];
-    if (tonnes <= initialTonnes) return [];
+/** Returns the `phase`, `field` and `tonnes` of deductible `name` in each reading; 0 t if absent. */
+function findDeductiblePair(workings, name) {
+  return PHASES.map((phase) => {
+    const { deductibles } = workings[phase];
+    const index = deductibles.findIndex((deductible) => deductible.name === name);
+    return { phase, field: `deductible-${index}`, tonnes: deductibles[index]?.tonnes ?? 0 };
+  });
+}
+
+export function checkConsumables({ figures: { workings, cargo } }) {
+  if (cargo === null) return [];
+  return CONSUMABLE_NAMES.flatMap((name) => {
+    const [initial, final] = findDeductiblePair(workings, name);
+    const finding = { code: `consumable-${name}`, tonnes: Math.abs(final.tonnes - initial.tonnes) };
+    const noun = name.toLowerCase();
+    if (FUEL_NAMES.includes(name) && final.tonnes > initial.tonnes) {
+      return {
+        ...final,
+        ...finding,
+        message: `There is more ${noun} at the end than at the start. Did she take bunkers?`,
+      };
+    }
+    const omitted = [initial, final].find(({ tonnes }) => tonnes === 0);
+    if (!omitted || finding.tonnes === 0) return [];
     return {
-      code: `fuel-${index}`,
-      phase: 'final',
-      field: `deductible-${index}`,
-      message: `There is more ${name.toLowerCase()} at the end than at the start. Did she take bunkers?`,
-      tonnes: tonnes - initialTonnes,
+      ...omitted,
+      ...finding,
+      message: `Only one of the surveys has any ${noun}. Was it left at 0?`,
     };
   });
 }

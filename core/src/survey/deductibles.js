@@ -2,12 +2,8 @@ import { calculateSum } from '../numbers/statistics.js';
 import { calculateTankContents } from './tankContents.js';
 
 export const FUEL_NAMES = ['Fuel oil', 'Diesel oil'];
-export const STANDARD_DEDUCTIBLE_NAMES = [
-  'Ballast',
-  'Fresh water',
-  ...FUEL_NAMES,
-  'Lubricating oil',
-];
+export const CONSUMABLE_NAMES = ['Fresh water', ...FUEL_NAMES, 'Lubricating oil'];
+export const STANDARD_DEDUCTIBLE_NAMES = ['Ballast', ...CONSUMABLE_NAMES];
 
 /** Returns null if any item has no weight. */
 export function sumTonnes(items) {
