@@ -131,14 +131,17 @@ test.describe('with both signatures', () => {
   });
 
   test('a confirmed edit clears both', async ({ page }) => {
-    await fillFields(page, { Port: 'Santos' });
+    await getField(page, 'Port').click();
     await pressButton(page, 'Clear signatures and edit');
+    await expect(getField(page, 'Port')).toBeFocused();
+    await page.keyboard.type('Santos');
     await expect(getField(page, 'Port')).toHaveValue('Santos');
     await expect(getSignatures(page)).toHaveCount(0);
   });
 
   test('a cancelled edit changes nothing', async ({ page }) => {
-    await fillFields(page, { Port: 'Santos' });
+    await getField(page, 'Port').click();
+    await page.keyboard.type('Santos');
     await pressButton(page, 'Cancel');
     await expect(getField(page, 'Port')).toHaveValue('');
     await expect(getSignatures(page)).toHaveCount(2);

@@ -71,6 +71,21 @@ test.describe('with a worked initial reading', () => {
     await expect(getByTestId(page, 'survey-row')).toContainText('Initial done');
   });
 
+  test('Back leads to the survey after a reload of its sheets', async ({ page }) => {
+    await pressButton(page, 'Calculation sheets');
+    await page.waitForURL(/sheets/);
+    await page.reload();
+    await pressButton(page, 'Back');
+    await expect(getNet(page)).toHaveText('11000.000 t');
+  });
+
+  test('an edit in another tab is taken over', async ({ page, context }) => {
+    const otherPage = await context.newPage();
+    await otherPage.goto(page.url());
+    await fillFields(otherPage, { Ballast: 1000 });
+    await expect(getNet(page)).toHaveText('10000.000 t');
+  });
+
   test('the millimetre switch rounds the means', async ({ page }) => {
     await fillFields(page, { 'Midships port': 5.501 });
     await expect(getNet(page)).toHaveText('11000.750 t');
@@ -128,4 +143,19 @@ test('a check leads to its field', async ({ page }) => {
   await pressButton(page, /^Aft port and starboard differ by 1.00 m/);
   await expect(getField(page, 'Aft port')).toBeFocused();
   await expect(getField(page, 'Aft port')).toHaveValue('9.00');
+});
+
+test('unsaved vessel edits do not enter the survey unasked with added rows', async ({ page }) => {
+  await startSurvey(page);
+  await pressButton(page, /^Vessel data/);
+  await fillFields(page, { 'Table density': '1.000' });
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Finish later');
+
+  await enterReading(page, buildReading({ fwd: 10.2 }));
+  await pressButton(page, 'Add table rows');
+  await typeRows(page, buildBoxRows([11]));
+  await confirmLcf(page);
+  await pressButton(page, 'Save and return to survey');
+  await expect(getDialog(page)).toContainText('1.0250 t/m³ → 1.0000 t/m³');
 });

@@ -122,3 +122,12 @@ test('a tank and its table in centimetres are added from a survey', async ({ pag
   await fillFields(page, { 'WBT 1 P sounding': 3, 'WBT 1 P density': 1 });
   await expect(getByTestId(page, 'tank-total')).toHaveText('156.000 t');
 });
+
+test('"The rest are empty" leaves a tank with a refused sounding unweighed', async ({ page }) => {
+  await startSurvey(page, { tanks: TANKS });
+  await enableTanks(page, ['Ballast']);
+  await pressButton(page, /^Ballast tanks/);
+  await fillFields(page, { 'Tank 1 sounding': 125 });
+  await pressButton(page, 'The rest are empty');
+  await expect(getText(page, '17 of 18 tanks')).toBeVisible();
+});

@@ -55,6 +55,13 @@ test.describe('the mark sketch', () => {
     await expect(getText(page, '2.25 m forward of FP')).toBeVisible();
   });
 
+  test('keeps a minus that was set before the digits', async ({ page }) => {
+    await pressButton(page, 'Change sign of Aft mark distance');
+    await getField(page, 'Aft mark distance').click();
+    await page.keyboard.type('2.5');
+    await expect(getText(page, '2.50 m aft of AP')).toBeVisible();
+  });
+
   test('sets the distance from a drag', async ({ page }) => {
     const box = await page.getByRole('slider', { name: 'Forward mark position' }).boundingBox();
     const y = box.y + box.height / 2;
@@ -74,4 +81,22 @@ test.describe('the mark sketch', () => {
     await fillFields(page, { 'Forward mark distance': 100, 'Aft mark distance': 80 });
     await expect(page.getByRole('alert')).toHaveText('Mark distances exceed LBP');
   });
+});
+
+test('correcting the LBP of a saved vessel converts an LCF from AP again', async ({ page }) => {
+  await openNewTable(page, { lbp: 190 });
+  await typeRows(
+    page,
+    buildBoxRows([5, 6]).map((row) => ({ ...row, lcf: 92 })),
+  );
+  await pressButton(page, 'Change LCF convention');
+  await page.getByRole('radio', { name: 'From the aft perpendicular' }).click();
+  await pressButton(page, 'Save table');
+  await pressButton(page, 'Save locally');
+
+  await pressButton(page, 'Edit');
+  await getField(page, 'LBP').click();
+  await page.keyboard.type('180');
+  await pressButton(page, /^Hydrostatic table/);
+  await expect(getButton(page, 'LCF, row 1: 2.00 forward')).toBeVisible();
 });

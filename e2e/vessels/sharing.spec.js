@@ -56,6 +56,13 @@ test.describe('with a fetched vessel', () => {
     expect(await getText(page, OFFLINE_BANNER).count()).toBe(0);
   });
 
+  test('an ambiguous optional figure blocks saving', async ({ page }) => {
+    await pressButton(page, 'Edit');
+    await pressButton(page, /^More particulars/);
+    await fillFields(page, { Lightship: '1,450' });
+    await expect(getButton(page, 'Save locally')).toBeDisabled();
+  });
+
   test('Publish is disabled offline', async ({ page, context }) => {
     await pressButton(page, 'Edit');
     await expect(getButton(page, 'Publish')).toBeEnabled();

@@ -10,6 +10,7 @@ function diffFields(before, after) {
     ...listIdentifiers(vessel),
     ...listParticulars(vessel),
     ...listMarkPositions(vessel),
+    { label: 'LCF in the booklet', text: vessel.isLcfFromAp ? 'from AP' : 'from amidships' },
   ];
   const afterFields = listFields(after);
   return listFields(before)
@@ -72,4 +73,13 @@ export function diffVessels(before, after) {
     fields: [...diffFields(before, after), ...diffTanks(before.tanks, after.tanks)],
     rows: diffRows(before.rows, after.rows),
   };
+}
+
+/** True if `after` differs from `before` only by added table rows and added tanks. */
+export function hasOnlyAdditions(before, after) {
+  const { removedCount, alteredCount } = diffRows(before.rows, after.rows);
+  return (
+    removedCount + alteredCount + diffFields(before, after).length === 0 &&
+    diffTanks(before.tanks, after.tanks).every((change) => change.before === null)
+  );
 }

@@ -102,6 +102,7 @@ const contentFields = {
   marks2: makeOptional(markSetSchema),
   marks2FromDraft: makeOptional(createNumberSchema(RANGES.draft)),
   rows: rowsSchema,
+  isLcfFromAp: z.boolean().default(false),
   breadth: makeOptional(createNumberSchema(RANGES.breadth)),
   lightship: makeOptional(createNumberSchema(RANGES.tonnes)),
   declaredConstant: makeOptional(createNumberSchema(RANGES.tonnes)),

@@ -3,12 +3,13 @@ import { TOUCH_SIZE, colors, fonts, radii, spacing } from '../theme.js';
 import { FieldFrame } from './FieldFrame.js';
 
 export function DateTimeField({ label, mode, value, onChange }) {
-  // The input reports '' while a segment is being retyped. `value` is kept until it is complete.
-  const [isIncomplete, setIncomplete] = useState(false);
+  // While a segment is being retyped, the input is empty or has a year such as 0002.
+  const [incompleteText, setIncompleteText] = useState(null);
 
   function handleChange({ target }) {
-    setIncomplete(target.value === '');
-    if (target.value !== '') onChange(target.value);
+    const isComplete = target.value !== '' && target.validity.valid;
+    setIncompleteText(isComplete ? null : target.value);
+    if (isComplete) onChange(target.value);
   }
 
   return (
@@ -16,10 +17,10 @@ export function DateTimeField({ label, mode, value, onChange }) {
       <input
         type={mode}
         aria-label={label}
-        max={mode === 'date' ? '9999-12-31' : undefined}
-        value={isIncomplete ? '' : (value ?? '')}
+        {...(mode === 'date' && { min: '1950-01-01', max: '2999-12-31' })}
+        value={incompleteText ?? value ?? ''}
         onChange={handleChange}
-        onBlur={() => setIncomplete(false)}
+        onBlur={() => setIncompleteText(null)}
         style={inputStyle}
       />
     </FieldFrame>

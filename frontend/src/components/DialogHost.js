@@ -1,16 +1,9 @@
 import { useEffect } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useStores } from '../contexts/AppContext.js';
+import { subscribeToBackKey } from '../lib/backKey';
 import { colors, commonStyles, radii, spacing } from '../theme.js';
 import { Button } from './Button.js';
 import { Typography } from './Typography.js';
@@ -18,12 +11,7 @@ import { Typography } from './Typography.js';
 function Dialog({ title, message, content, actions = [], dismissLabel = 'Cancel', onClose }) {
   useEffect(() => {
     Keyboard.dismiss();
-    if (Platform.OS === 'web') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
+    return subscribeToBackKey(onClose);
   }, [onClose]);
 
   return (

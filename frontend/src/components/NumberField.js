@@ -1,5 +1,5 @@
 import { describeRange, formatExactNumber, parseNumberInput } from '@quartermean/core';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE, fonts, spacing } from '../theme.js';
 import { Button, ButtonRow } from './Button.js';
@@ -8,6 +8,7 @@ import { Typography } from './Typography.js';
 
 const MAX_TEXT_LENGTH = 20;
 const LEADING_MINUS = /^\s*[-−]/;
+const MINUS_WITHOUT_VALUE = /^-[0.]*$/;
 const NUMBER_PREFIX = /^[-−+]?[.,]?$/;
 
 function describeInputError(text, { status }, range) {
@@ -27,6 +28,7 @@ function toggleSign(text) {
 export function NumberField({
   value,
   onChange,
+  onInvalidChange,
   range,
   minDecimals,
   isUnitHidden = false,
@@ -45,9 +47,19 @@ export function NumberField({
     value === null ? '' : formatExactNumber(value, minDecimals ?? range.decimals).replace('−', '-');
   const text = input ? typedText : valueText;
 
-  function handleChangeText(changedText) {
+  const isInvalid = value === null && text.trim() !== '';
+  const reportInvalid = useEffectEvent(() => onInvalidChange?.(isInvalid));
+  useEffect(() => {
+    reportInvalid();
+  }, [isInvalid]);
+
+  function handleChangeText(nextText) {
     // Focusing selects the text, so the first digit would replace a minus set with the ± button.
-    const nextText = text === '-' && /^[\d.,]/.test(changedText) ? `-${changedText}` : changedText;
+    const hasPendingMinus = range.min < 0 && MINUS_WITHOUT_VALUE.test(text);
+    applyText(hasPendingMinus && /^[\d.,]/.test(nextText) ? `-${nextText}` : nextText);
+  }
+
+  function applyText(nextText) {
     setTypedText(nextText);
     const nextValue = parseNumberInput(nextText, range).value;
     if (nextValue !== value) onChange(nextValue);
@@ -55,7 +67,7 @@ export function NumberField({
 
   const candidateButtons = input?.candidates?.map((candidate) => ({
     label: `${formatExactNumber(candidate)} ${range.unit}`,
-    onPress: () => handleChangeText(String(candidate)),
+    onPress: () => applyText(String(candidate)),
   }));
 
   return (
@@ -75,7 +87,7 @@ export function NumberField({
             label="±"
             aria-label={`Change sign of ${fieldProps.label}`}
             style={styles.sign}
-            onPress={() => handleChangeText(toggleSign(text))}
+            onPress={() => applyText(toggleSign(text))}
           />
         )
       }

@@ -8,6 +8,7 @@ import {
   useState,
 } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
+import { EditLockContext } from '../contexts/EditLockContext.js';
 import { RevealFieldContext } from '../contexts/RevealFieldContext.js';
 import { TOUCH_SIZE, colors, fonts, spacing } from '../theme.js';
 import { FieldFrame } from './FieldFrame.js';
@@ -39,6 +40,7 @@ export function TextField({
   const [isFocused, setFocused] = useState(false);
   const frameRef = useRef(null);
   const inputRef = useRef(null);
+  const requestUnlock = useContext(EditLockContext);
   const revealField = useContext(RevealFieldContext);
 
   useImperativeHandle(ref, () => inputRef.current);
@@ -46,8 +48,8 @@ export function TextField({
   // React Native's selectTextOnFocus is unsafe for numbers: iOS ignores it on autoFocus, and Android
   // selects again on the next layout, which can be in mid-number.
   function selectText() {
-    if (Platform.OS === 'web') inputRef.current.select();
-    else inputRef.current.setSelection(0, inputProps.value.length);
+    if (Platform.OS === 'web') inputRef.current?.select();
+    else inputRef.current?.setSelection(0, inputProps.value.length);
   }
 
   const handleSubjectChange = useEffectEvent(() => {
@@ -59,6 +61,10 @@ export function TextField({
   }, [subjectKey]);
 
   function handleFocus() {
+    // Asks before the first keystroke, so that part of a number is never applied.
+    requestUnlock?.().then(
+      (isUnlocked) => isUnlocked && requestAnimationFrame(() => inputRef.current?.focus()),
+    );
     if (shouldSelectOnFocus) selectText();
     setFocused(true);
     revealField?.(frameRef.current);

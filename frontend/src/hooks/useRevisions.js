@@ -19,14 +19,15 @@ export function useRevision(imo, revision) {
 
 /** Returns a function that makes a revision the device's copy, and resolves to whether it did. */
 export function useRevisionAdoption() {
-  const { vessels, dialogs } = useStores();
+  const { vessels, vesselForms, dialogs } = useStores();
 
   return async function adoptRevision(sharedVessel) {
     const deviceVessel = await vessels.loadRecord(vessels.findIdByImo(sharedVessel.imo));
     const hasLocalEdits =
       deviceVessel?.source === 'local' && !hasSameVesselContent(deviceVessel, sharedVessel);
+    const hasUnsavedEdits = vesselForms.hasRecord(deviceVessel?.id);
     const isConfirmed =
-      !hasLocalEdits ||
+      !(hasLocalEdits || hasUnsavedEdits) ||
       (await dialogs.askConfirmation({
         title: 'Replace your edits?',
         message: 'The copy on this device has edits that are not published. They will be lost.',
@@ -34,7 +35,9 @@ export function useRevisionAdoption() {
         confirmLabel: 'Replace my copy',
         isDestructive: true,
       }));
-    if (isConfirmed) await vessels.replaceWithShared(sharedVessel);
-    return isConfirmed;
+    if (!isConfirmed) return false;
+    await vessels.replaceWithShared(sharedVessel);
+    if (hasUnsavedEdits) await vesselForms.removeRecord(deviceVessel.id);
+    return true;
   };
 }

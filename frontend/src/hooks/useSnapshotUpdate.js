@@ -1,4 +1,4 @@
-import { PHASES, calculateSurvey, hasSameVesselContent } from '@quartermean/core';
+import { PHASES, calculateSurvey, hasOnlyAdditions, hasSameVesselContent } from '@quartermean/core';
 import { SnapshotEffect, VesselDiff } from '../components/index.js';
 import { useStores } from '../contexts/AppContext.js';
 import { useSurveyEditor } from './useSurveyEditor.js';
@@ -31,20 +31,17 @@ export function useSnapshotUpdate(surveyId) {
       confirmLabel: 'Use newer data',
       dismissLabel: 'Keep this survey as it is',
     });
-    if (isConfirmed) updateSurvey({ vesselSnapshot: vessel });
+    if (isConfirmed) await updateSurvey({ vesselSnapshot: vessel });
   }
 
-  /**
-   * Applies a vessel that was edited from this survey. Asks first if that changes a result, or if
-   * the edit started from `previousVessel` data that the survey did not have.
-   */
-  async function applyEditedVessel(vessel, previousVessel) {
+  /** Applies a vessel edited from this survey. Asks first, unless it only adds rows or tanks. */
+  async function applyEditedVessel(vessel) {
     const survey = await surveys.loadRecord(surveyId);
     if (!survey || hasSameVesselContent(survey.vesselSnapshot, vessel)) return;
-    const hasOtherChanges = !hasSameVesselContent(survey.vesselSnapshot, previousVessel);
-    if (hasOtherChanges || hasChangedResult(survey, { ...survey, vesselSnapshot: vessel }))
-      await offerVessel(vessel);
-    else updateSurvey({ vesselSnapshot: vessel });
+    const needsConfirmation =
+      !hasOnlyAdditions(survey.vesselSnapshot, vessel) ||
+      hasChangedResult(survey, { ...survey, vesselSnapshot: vessel });
+    await (needsConfirmation ? offerVessel(vessel) : updateSurvey({ vesselSnapshot: vessel }));
   }
 
   return { offerVessel, applyEditedVessel };

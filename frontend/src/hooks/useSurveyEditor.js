@@ -13,16 +13,17 @@ export function useSurveyEditor(surveyId) {
   const { surveys, dialogs } = useStores();
 
   return useMemo(() => {
+    /** Resolves to whether the user agreed to clear the signatures. */
+    async function unlockSurvey() {
+      const isConfirmed = await dialogs.askConfirmation(SIGNED_EDIT_DIALOG);
+      if (isConfirmed) surveys.updateContent(surveyId, {});
+      return isConfirmed;
+    }
+
     /** Applies `changes` synchronously, unless the survey is signed and the user must be asked. */
-    function updateSurvey(changes) {
-      const applyChanges = () => surveys.updateContent(surveyId, changes);
-      if (isSigned(surveys.getRecord(surveyId))) {
-        dialogs
-          .askConfirmation(SIGNED_EDIT_DIALOG)
-          .then((isConfirmed) => isConfirmed && applyChanges());
-      } else {
-        applyChanges();
-      }
+    async function updateSurvey(changes) {
+      if (isSigned(surveys.getRecord(surveyId)) && !(await unlockSurvey())) return;
+      surveys.updateContent(surveyId, changes);
     }
 
     function updateReading(phase, changes) {
@@ -38,6 +39,6 @@ export function useSurveyEditor(surveyId) {
       });
     }
 
-    return { updateSurvey, updateReading, updateTankEntries };
+    return { unlockSurvey, updateSurvey, updateReading, updateTankEntries };
   }, [surveys, dialogs, surveyId]);
 }

@@ -1,17 +1,20 @@
 import { useStore } from 'zustand';
 import { useStores } from '../contexts/AppContext.js';
 
-/** `replaceRows` makes a change that `undo` offers to reverse until the rows change again. */
-export function useTableUndo(form, updateForm) {
+/** `replaceTable` makes form changes that `undo` offers to reverse until the rows change again. */
+export function useTableUndo({ rows, lcfReferenceLbp }, updateForm) {
   const { tableUndo } = useStores();
-  const { message, rowsBefore, rowsAfter } = useStore(tableUndo);
+  const { message, previousTable, rowsAfter } = useStore(tableUndo);
 
-  function replaceRows(rows, undoMessage) {
-    tableUndo.setState({ message: undoMessage, rowsBefore: form.rows, rowsAfter: rows });
-    updateForm({ rows });
+  function replaceTable(changes, undoMessage) {
+    tableUndo.setState({
+      message: undoMessage,
+      previousTable: { rows, lcfReferenceLbp },
+      rowsAfter: changes.rows,
+    });
+    updateForm(changes);
   }
 
-  const undo =
-    rowsAfter === form.rows ? { message, onPress: () => updateForm({ rows: rowsBefore }) } : null;
-  return { replaceRows, undo };
+  const undo = rowsAfter === rows ? { message, onPress: () => updateForm(previousTable) } : null;
+  return { replaceTable, undo };
 }

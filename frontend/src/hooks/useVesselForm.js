@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useStores } from '../contexts/AppContext.js';
-import { convertVesselToForm } from '../lib/vesselForm.js';
+import { convertVesselToForm, rebaseLcf } from '../lib/vesselForm.js';
 import { useRecord } from './useRecord.js';
 
 /**
@@ -14,8 +14,10 @@ export function useVesselForm(vesselId) {
 
   const updateForm = useCallback(
     (update) => {
-      const form =
+      const storedForm =
         vesselForms.getRecord(vesselId) ?? convertVesselToForm(vessels.getRecord(vesselId));
+      // Rows are not rewritten on each keystroke in the LBP: reading the form rebases them.
+      const form = 'lbp' in update ? storedForm : rebaseLcf(storedForm);
       vesselForms.saveRecord({
         ...form,
         ...(typeof update === 'function' ? update(form) : update),
@@ -25,7 +27,11 @@ export function useVesselForm(vesselId) {
   );
 
   if (unsaved.record || unsaved.status === 'loading')
-    return { form: unsaved.record, status: unsaved.status, updateForm };
+    return {
+      form: unsaved.record && rebaseLcf(unsaved.record),
+      status: unsaved.status,
+      updateForm,
+    };
   return {
     form: saved.record && convertVesselToForm(saved.record),
     status: saved.status,

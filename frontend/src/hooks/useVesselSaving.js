@@ -22,7 +22,7 @@ export function useVesselSaving(form, surveyId) {
       : { ...edited, source: 'local', updatedAt: getTimestamp() };
     if (!(await vessels.saveRecord(vessel))) return null;
     await vesselForms.removeRecord(form.id);
-    if (surveyId) await applyEditedVessel(vessel, previous);
+    if (surveyId) await applyEditedVessel(vessel);
     return vessel;
   }
 

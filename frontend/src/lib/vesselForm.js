@@ -7,6 +7,7 @@ import {
   hasPositiveLengthBetweenMarks,
   memoizeByIdentity,
   normaliseImo,
+  reinterpretLcf,
   vesselSchema,
 } from '@quartermean/core';
 import { getTableFaults } from './tableFaults.js';
@@ -14,6 +15,7 @@ import { getTableFaults } from './tableFaults.js';
 /*
  * A vessel form is a vessel under edit: any number may be null, `imo` is the typed text, and a row
  * whose LCF was typed has `isLcfUnconfirmed` until the user confirms its convention.
+ * `lcfReferenceLbp` is the LBP with which LCFs printed from AP were converted, or null.
  */
 
 const DEFAULT_TABLE_DENSITY = 1.025;
@@ -31,6 +33,7 @@ export function createEmptyForm(id, imo) {
     marks2: null,
     marks2FromDraft: null,
     rows: [],
+    lcfReferenceLbp: null,
     breadth: null,
     lightship: null,
     declaredConstant: null,
@@ -44,8 +47,28 @@ export function createEmptyForm(id, imo) {
 export const convertVesselToForm = memoizeByIdentity((vessel) => ({
   ...vessel,
   imo: vessel.imo ?? '',
+  lcfReferenceLbp: vessel.isLcfFromAp ? vessel.lbp : null,
   isMouldedDraft: vessel.keelThicknessMm !== null,
 }));
+
+/** Converts LCFs that were printed from AP again if the LBP has changed, since amidships has moved. */
+export const rebaseLcf = memoizeByIdentity((form) => {
+  const { rows, lbp, lcfReferenceLbp } = form;
+  if (lcfReferenceLbp === null || lbp === null || lbp === lcfReferenceLbp) return form;
+  // lcf + reference / 2 − lbp / 2 is the from-AP conversion with a length of lbp − reference.
+  return {
+    ...form,
+    lcfReferenceLbp: lbp,
+    rows: rows.map((row) =>
+      row.isLcfUnconfirmed ? row : reinterpretLcf(row, 'fromAP', lbp - lcfReferenceLbp),
+    ),
+  };
+});
+
+/** Returns the `lcfReferenceLbp` of rows that were converted from `convention`. */
+export function getLcfReference(convention, lbp) {
+  return convention === 'fromAP' ? lbp : null;
+}
 
 export function getFormImo(form) {
   return normaliseImo(form.imo) || null;
@@ -88,7 +111,11 @@ export function findFormErrors(form, { isImoTaken }) {
 
 /** Validates with core's schema. Throws InputError. */
 export function convertFormToVessel(form) {
-  const parsed = vesselSchema.safeParse({ ...form, imo: getFormImo(form) });
+  const parsed = vesselSchema.safeParse({
+    ...form,
+    imo: getFormImo(form),
+    isLcfFromAp: form.lcfReferenceLbp !== null,
+  });
   if (parsed.success) return parsed.data;
   const { field, message } = getFirstIssue(parsed.error);
   throw new InputError(`${field}: ${message}`);

@@ -19,39 +19,46 @@ import { VesselSearchScreen } from '../screens/vesselSearch/VesselSearchScreen.j
 import { withSurvey, withVesselForm } from './screenWrappers.js';
 
 /** `getId` keeps the screens of two records apart in the stack. */
-function defineSurveyRoute(subpath, component) {
+function defineSurveyRoute(parent, subpath, component) {
   return {
+    parent,
     path: `surveys/:surveyId${subpath}`,
     component: withSurvey(component),
     getId: ({ params }) => params.surveyId,
   };
 }
 
-function defineVesselRoute(subpath, component) {
+function defineVesselRoute(parent, subpath, component) {
   return {
+    parent,
     path: `vessels/:vesselId${subpath}`,
     component: withVesselForm(component),
     getId: ({ params }) => params.vesselId,
   };
 }
 
+/** `parent` is the screen that Back leads to after a reload in the browser. */
 export const ROUTES = {
-  Surveys: { path: '', component: SurveysScreen },
-  About: { path: 'about', component: AboutScreen },
-  VesselSearch: { path: 'vessels', component: VesselSearchScreen },
-  Revisions: { path: 'revisions/:imo', component: RevisionsScreen },
-  VesselEditor: defineVesselRoute('', VesselEditorScreen),
-  MarkSketch: defineVesselRoute('/marks', MarkSketchScreen),
-  HydrostaticTable: defineVesselRoute('/table', HydrostaticTableScreen),
-  TableImport: defineVesselRoute('/table/import', TableImportScreen),
-  TablePhotograph: defineVesselRoute('/table/photograph', TablePhotographScreen),
-  Curves: defineVesselRoute('/table/curves', CurvesScreen),
-  TankList: defineVesselRoute('/tanks', TankListScreen),
-  TankTable: defineVesselRoute('/tanks/:tankId', TankTableScreen),
-  SurveyEntry: defineSurveyRoute('', SurveyEntryScreen),
-  TankSoundings: defineSurveyRoute('/tanks/:phase/:kind', TankSoundingsScreen),
-  CalculationSheets: defineSurveyRoute('/sheets', CalculationSheetsScreen),
-  Report: defineSurveyRoute('/report', ReportScreen),
-  ReportPreview: defineSurveyRoute('/report/preview', ReportPreviewScreen),
-  Signature: defineSurveyRoute('/report/signature/:party', SignatureScreen),
+  Surveys: { parent: null, path: '', component: SurveysScreen },
+  About: { parent: 'Surveys', path: 'about', component: AboutScreen },
+  VesselSearch: { parent: 'Surveys', path: 'vessels', component: VesselSearchScreen },
+  Revisions: { parent: 'VesselSearch', path: 'revisions/:imo', component: RevisionsScreen },
+  VesselEditor: defineVesselRoute('VesselSearch', '', VesselEditorScreen),
+  MarkSketch: defineVesselRoute('VesselEditor', '/marks', MarkSketchScreen),
+  HydrostaticTable: defineVesselRoute('VesselEditor', '/table', HydrostaticTableScreen),
+  TableImport: defineVesselRoute('HydrostaticTable', '/table/import', TableImportScreen),
+  TablePhotograph: defineVesselRoute(
+    'HydrostaticTable',
+    '/table/photograph',
+    TablePhotographScreen,
+  ),
+  Curves: defineVesselRoute('HydrostaticTable', '/table/curves', CurvesScreen),
+  TankList: defineVesselRoute('VesselEditor', '/tanks', TankListScreen),
+  TankTable: defineVesselRoute('TankList', '/tanks/:tankId', TankTableScreen),
+  SurveyEntry: defineSurveyRoute('Surveys', '', SurveyEntryScreen),
+  TankSoundings: defineSurveyRoute('SurveyEntry', '/tanks/:phase/:kind', TankSoundingsScreen),
+  CalculationSheets: defineSurveyRoute('SurveyEntry', '/sheets', CalculationSheetsScreen),
+  Report: defineSurveyRoute('CalculationSheets', '/report', ReportScreen),
+  ReportPreview: defineSurveyRoute('Report', '/report/preview', ReportPreviewScreen),
+  Signature: defineSurveyRoute('Report', '/report/signature/:party', SignatureScreen),
 };

@@ -5,7 +5,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { v4 as createUuid } from 'uuid';
 import * as files from './files';
 import { loadFonts } from './fonts.js';
-import { createKeyValueStore } from './keyValueStore.js';
+import { createKeyValueStore } from './keyValueStore';
 import { subscribeToConnectivity } from './network';
 import * as pdf from './pdf';
 import * as photos from './photos.js';

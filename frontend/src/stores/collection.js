@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { getRecordKey } from '../services/storage/recordRepository.js';
 
 /**
  * The live state of all records of one type: every summary, and the records opened so far.
@@ -43,6 +44,17 @@ export function createCollection(type, { repository, writeQueue }) {
     return getRecord(id);
   }
 
+  /** Takes over an external change, so that the next write does not restore a stale record. */
+  async function reloadKey(key) {
+    const prefix = getRecordKey(type, '');
+    if (!key.startsWith(prefix)) return;
+    const { summaries } = await repository.listSummaries(type);
+    store.setState(({ records }) => ({
+      summaries,
+      records: new Map(records).set(key.slice(prefix.length), null),
+    }));
+  }
+
   /** Resolves to whether the write succeeded. */
   function saveRecord(record) {
     const { id } = record;
@@ -77,6 +89,7 @@ export function createCollection(type, { repository, writeQueue }) {
     loadSummaries,
     readRecord,
     loadRecord,
+    reloadKey,
     saveRecord,
     removeRecord,
     readDamagedRecords,

@@ -19,6 +19,9 @@ export function createStores({ keyValueStore, vesselApi, createId }) {
   const collections = [SURVEY_RECORD, VESSEL_RECORD, VESSEL_FORM_RECORD, PROFILE_RECORD].map(
     (type) => createCollection(type, { repository, writeQueue }),
   );
+  keyValueStore.subscribeToExternalWrites?.((key) =>
+    collections.forEach((collection) => collection.reloadKey(key)),
+  );
   const [surveys, vessels, vesselForms, profiles] = collections;
 
   return {
@@ -29,7 +32,7 @@ export function createStores({ keyValueStore, vesselApi, createId }) {
     vesselForms,
     connection: createConnectionStore(vesselApi),
     dialogs: createDialogStore(),
-    tableUndo: createStore(() => ({ message: null, rowsBefore: null, rowsAfter: null })),
+    tableUndo: createStore(() => ({ message: null, previousTable: null, rowsAfter: null })),
     loadSummaries: () => Promise.all(collections.map((collection) => collection.loadSummaries())),
   };
 }

@@ -24,12 +24,18 @@ const SET_OPTIONS = [
 export function MarkSketchScreen({ form, updateForm }) {
   const exitButton = useSectionExit(form, 'Done');
   const [marksField, selectMarksField] = useState('marks');
+  const [removedSet, setRemovedSet] = useState(null);
   const marks = form[marksField];
   const error = findMarksError(form);
 
   function toggleSecondSet(isEnabled) {
     selectMarksField(isEnabled ? 'marks2' : 'marks');
-    updateForm({ marks2: isEnabled ? form.marks : null, marks2FromDraft: null });
+    if (isEnabled) {
+      updateForm(removedSet ?? { marks2: form.marks });
+    } else {
+      setRemovedSet({ marks2: form.marks2, marks2FromDraft: form.marks2FromDraft });
+      updateForm({ marks2: null, marks2FromDraft: null });
+    }
   }
 
   function confirmMarks() {

@@ -9,6 +9,7 @@ import {
   TextField,
 } from '../../components/index.js';
 import { useServices, useStores } from '../../contexts/AppContext.js';
+import { EditLockContext } from '../../contexts/EditLockContext.js';
 import { useErrorDialog } from '../../hooks/useErrorDialog.js';
 import { useSurveyEditor } from '../../hooks/useSurveyEditor.js';
 import { getDefaultFileName, getSurveyFileName } from '../../lib/fileNames.js';
@@ -58,13 +59,16 @@ export function ReportForm({ survey }) {
           autoCapitalize="sentences"
           autoCorrect
         />
-        <TextField
-          label="File name"
-          placeholder={getDefaultFileName(survey)}
-          hint={getSurveyFileName(survey, 'pdf')}
-          value={survey.fileName}
-          onChangeText={(fileName) => surveys.setFileName(survey.id, fileName)}
-        />
+        {/* The file name is not printed, so a signature does not lock it. */}
+        <EditLockContext value={null}>
+          <TextField
+            label="File name"
+            placeholder={getDefaultFileName(survey)}
+            hint={getSurveyFileName(survey, 'pdf')}
+            value={survey.fileName}
+            onChangeText={(fileName) => surveys.setFileName(survey.id, fileName)}
+          />
+        </EditLockContext>
       </Card>
       <Disclosure
         title="Company and logo"

@@ -21,7 +21,8 @@ export function DeductiblesCard({
       <Card title="Deductibles, in tonnes">
         {deductibles.map((deductible, index) => (
           <DeductibleRow
-            key={index}
+            // Removing a row remounts the others, so that none inherits its typed text.
+            key={`${index}-of-${deductibles.length}`}
             deductible={deductible}
             index={index}
             label={resolvedDeductibles[index].name}

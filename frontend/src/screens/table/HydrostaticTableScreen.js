@@ -7,7 +7,7 @@ import { useTableUndo } from '../../hooks/useTableUndo.js';
 import { removeItem } from '../../lib/arrays.js';
 import { updateRow } from '../../lib/tableEdits.js';
 import { listDoubtNotes, listFaultNotes } from '../../lib/tableNotes.js';
-import { findTableError } from '../../lib/vesselForm.js';
+import { findTableError, getLcfReference } from '../../lib/vesselForm.js';
 import { HydrostaticCurves } from './HydrostaticCurves.js';
 import { LcfConfirmation, STORED_LCF_CONVENTION } from './LcfConfirmation.js';
 import { RowSourceButtons } from './RowSourceButtons.js';
@@ -20,8 +20,8 @@ export function HydrostaticTableScreen({ route, form, updateForm }) {
   const { draft, from, to } = route.params;
   const editorRef = useRef(null);
   const exitButton = useSectionExit(form, 'Save table');
-  const { replaceRows, undo } = useTableUndo(form, updateForm);
-  const openMenu = useTableMenu(form, replaceRows);
+  const { replaceTable, undo } = useTableUndo(form, updateForm);
+  const openMenu = useTableMenu(form, replaceTable);
 
   const audit = useTableAudit(rows);
   const notes = useMemo(
@@ -41,11 +41,12 @@ export function HydrostaticTableScreen({ route, form, updateForm }) {
   }
 
   function confirmTypedLcf(convention) {
-    updateRows((current) =>
-      current.map((row) =>
+    updateForm({
+      rows: rows.map((row) =>
         row.isLcfUnconfirmed ? pickHydroRow(reinterpretLcf(row, convention, lbp)) : row,
       ),
-    );
+      lcfReferenceLbp: getLcfReference(convention, lbp) ?? form.lcfReferenceLbp,
+    });
   }
 
   return (
@@ -68,7 +69,7 @@ export function HydrostaticTableScreen({ route, form, updateForm }) {
         initialDraft={draft && Number(draft)}
         onUpdateRows={updateRows}
         onChangeCell={changeCell}
-        onDeleteRow={(index) => replaceRows(removeItem(rows, index), 'Row deleted')}
+        onDeleteRow={(index) => replaceTable({ rows: removeItem(rows, index) }, 'Row deleted')}
         header={
           <>
             {to && (

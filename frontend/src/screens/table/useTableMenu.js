@@ -4,10 +4,11 @@ import { useServices } from '../../contexts/AppContext.js';
 import { useErrorDialog } from '../../hooks/useErrorDialog.js';
 import { useMenu } from '../../hooks/useMenu.js';
 import { sanitiseFileName } from '../../lib/fileNames.js';
+import { getLcfReference } from '../../lib/vesselForm.js';
 import { STORED_LCF_CONVENTION, useConventionDialog } from './LcfConfirmation.js';
 
 /** Returns a function that opens the commands on the whole table. */
-export function useTableMenu({ id, name, lbp, rows }, replaceRows) {
+export function useTableMenu({ id, name, lbp, rows }, replaceTable) {
   const navigation = useNavigation();
   const { files } = useServices();
   const showMenu = useMenu();
@@ -25,8 +26,11 @@ export function useTableMenu({ id, name, lbp, rows }, replaceRows) {
   async function correctConvention() {
     const convention = await askConvention({ rows, lbp, convention: STORED_LCF_CONVENTION });
     if (!convention || convention === STORED_LCF_CONVENTION) return;
-    replaceRows(
-      rows.map((row) => reinterpretLcf(row, convention, lbp)),
+    replaceTable(
+      {
+        rows: rows.map((row) => reinterpretLcf(row, convention, lbp)),
+        lcfReferenceLbp: getLcfReference(convention, lbp),
+      },
       'LCF converted in every row',
     );
   }
@@ -47,7 +51,7 @@ export function useTableMenu({ id, name, lbp, rows }, replaceRows) {
       {
         label: 'Delete all rows',
         icon: 'trash-outline',
-        onPress: () => replaceRows([], 'All rows deleted'),
+        onPress: () => replaceTable({ rows: [], lcfReferenceLbp: null }, 'All rows deleted'),
       },
     ]);
 }

@@ -1,4 +1,5 @@
 import { HYDRO_COLUMNS, HYDRO_COLUMN_NAMES } from '@quartermean/core';
+import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { Button, Card, ListItem, RadioList } from '../../components/index.js';
 import { useStores } from '../../contexts/AppContext.js';
@@ -50,7 +51,7 @@ function ColumnChooser({ columns, initialChoice, onDone }) {
       <Button
         label="Use these columns"
         variant="primary"
-        disabled={chosenIndexes.size < HYDRO_COLUMN_NAMES.length}
+        disabled={chosenIndexes.size < HYDRO_COLUMN_NAMES.length || isEqual(choice, initialChoice)}
         onPress={() => onDone(choice)}
       />
     </>

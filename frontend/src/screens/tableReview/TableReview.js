@@ -16,6 +16,7 @@ import { useTableUndo } from '../../hooks/useTableUndo.js';
 import { removeItem } from '../../lib/arrays.js';
 import { updateRow } from '../../lib/tableEdits.js';
 import { listConflictNotes, listDoubtNotes, listFaultNotes } from '../../lib/tableNotes.js';
+import { getLcfReference } from '../../lib/vesselForm.js';
 import { LcfConfirmation, STORED_LCF_CONVENTION } from '../table/LcfConfirmation.js';
 import { TableEditor } from '../table/TableEditor.js';
 
@@ -37,7 +38,7 @@ export function TableReview({
   const navigation = useNavigation();
   const { dialogs } = useStores();
   const leaveScreen = useReviewGuard();
-  const { replaceRows } = useTableUndo(form, updateForm);
+  const { replaceTable } = useTableUndo(form, updateForm);
 
   const proposedConvention = useMemo(() => proposeConvention(pages, form.lbp), [pages, form.lbp]);
   const convention = confirmedConvention ?? proposedConvention;
@@ -76,8 +77,8 @@ export function TableReview({
       );
     } else if (await confirmUnclearCells()) {
       const replacedText = conflicts.length > 0 ? `, ${conflicts.length} replaced` : '';
-      replaceRows(
-        mergedRows,
+      replaceTable(
+        { rows: mergedRows, lcfReferenceLbp: getLcfReference(convention, form.lbp) },
         `${formatCount(mergedRows.length - form.rows.length, 'row')} added${replacedText}`,
       );
       leaveScreen(navigation.goBack);

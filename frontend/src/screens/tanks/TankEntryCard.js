@@ -34,6 +34,7 @@ export const TankEntryCard = memo(function TankEntryCard({
   nextTankId,
   getFieldProps,
   onChange,
+  onInvalidChange,
 }) {
   const changeEntry = (changes) =>
     onChange([{ tankId: tank.id, mode, value, density, ...changes }]);
@@ -67,6 +68,7 @@ export const TankEntryCard = memo(function TankEntryCard({
           range={isSounding ? RANGES.sounding : RANGES.volume}
           hint={isSounding && volume !== null && `${formatNumber(volume, 3)} m³`}
           error={error}
+          onInvalidChange={(isInvalid) => onInvalidChange(tank.id, isInvalid)}
           value={isSounding ? value : volume}
           onChange={(nextValue) =>
             changeEntry({ mode: isSounding ? 'sounding' : 'volume', value: nextValue })

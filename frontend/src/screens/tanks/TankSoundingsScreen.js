@@ -21,15 +21,17 @@ import {
   Typography,
 } from '../../components/index.js';
 import { useFieldFocus } from '../../hooks/useFieldFocus.js';
+import { useInvalidFields } from '../../hooks/useInvalidFields.js';
 import { useSurveyEditor } from '../../hooks/useSurveyEditor.js';
 import { useSurveyVessel } from '../../hooks/useSurveyVessel.js';
 import { TankEntryCard } from './TankEntryCard.js';
 
-function BulkEntryCard({ contents, trim, onChange }) {
+function BulkEntryCard({ contents, trim, invalidTankIds, onChange }) {
   const [density, setDensity] = useState(null);
   const entries = contents.map(({ entry }) => entry);
   const blankEntries = entries.filter(
-    ({ mode, value }) => value === null && mode !== 'empty' && mode !== 'full',
+    ({ tankId, mode, value }) =>
+      value === null && !invalidTankIds.includes(tankId) && mode !== 'empty' && mode !== 'full',
   );
 
   return (
@@ -66,6 +68,7 @@ export function TankSoundingsScreen({ navigation, route, survey }) {
   const { updateTankEntries } = useSurveyEditor(survey.id);
   const { editVessel } = useSurveyVessel(survey);
   const { getFieldProps } = useFieldFocus();
+  const { invalidNames, setFieldInvalid } = useInvalidFields();
 
   const { vessel, reading, working } = getReadingContext(survey, phase);
   const contents = calculateTankContents(vessel, reading, kind, working.trim);
@@ -90,7 +93,12 @@ export function TankSoundingsScreen({ navigation, route, survey }) {
             action={{ label: 'Add tanks', onPress: editTanks }}
           />
         ) : (
-          <BulkEntryCard contents={contents} trim={working.trim} onChange={changeEntries} />
+          <BulkEntryCard
+            contents={contents}
+            trim={working.trim}
+            invalidTankIds={invalidNames}
+            onChange={changeEntries}
+          />
         )}
         <FieldRow minItemWidth={320}>
           {contents.map(({ entry: { mode, value, density }, ...content }, index) => (
@@ -102,6 +110,7 @@ export function TankSoundingsScreen({ navigation, route, survey }) {
               density={density}
               nextTankId={contents[index + 1]?.tank.id}
               getFieldProps={getFieldProps}
+              onInvalidChange={setFieldInvalid}
               onChange={changeEntries}
             />
           ))}

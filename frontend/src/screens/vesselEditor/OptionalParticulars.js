@@ -1,8 +1,10 @@
 import { RANGES, describeRange } from '@quartermean/core';
 import { Disclosure, FieldRow, NumberField, SwitchRow } from '../../components/index.js';
 
-export function OptionalParticulars({ form, updateForm }) {
-  const bindField = (field) => ({
+export function OptionalParticulars({ form, updateForm, onInvalidChange }) {
+  const bindField = (field, label) => ({
+    label,
+    onInvalidChange: (isInvalid) => onInvalidChange(label, isInvalid),
     value: form[field],
     onChange: (value) => updateForm({ [field]: value }),
   });
@@ -13,22 +15,19 @@ export function OptionalParticulars({ form, updateForm }) {
       isInitiallyOpen={form.isMouldedDraft}
     >
       <NumberField
-        label="Breadth"
         hint="Gives the list in degrees"
         range={RANGES.breadth}
-        {...bindField('breadth')}
+        {...bindField('breadth', 'Breadth')}
       />
       <FieldRow>
         <NumberField
-          label="Lightship"
           hint="Gives the constant"
           range={RANGES.tonnes}
-          {...bindField('lightship')}
+          {...bindField('lightship', 'Lightship')}
         />
         <NumberField
-          label="Declared constant"
           range={RANGES.tonnes}
-          {...bindField('declaredConstant')}
+          {...bindField('declaredConstant', 'Declared constant')}
         />
       </FieldRow>
       <SwitchRow
@@ -39,10 +38,9 @@ export function OptionalParticulars({ form, updateForm }) {
       />
       {form.isMouldedDraft && (
         <NumberField
-          label="Keel plate thickness"
           hint={describeRange(RANGES.keelThickness)}
           range={RANGES.keelThickness}
-          {...bindField('keelThicknessMm')}
+          {...bindField('keelThicknessMm', 'Keel plate thickness')}
         />
       )}
     </Disclosure>

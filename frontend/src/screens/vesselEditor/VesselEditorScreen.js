@@ -8,6 +8,7 @@ import {
   showToast,
 } from '../../components/index.js';
 import { useErrorDialog } from '../../hooks/useErrorDialog.js';
+import { useInvalidFields } from '../../hooks/useInvalidFields.js';
 import { useIsOffline } from '../../hooks/useIsOffline.js';
 import { usePublishing } from '../../hooks/usePublishing.js';
 import { useVesselFormGuard } from '../../hooks/useVesselFormGuard.js';
@@ -23,7 +24,10 @@ export function VesselEditorScreen({ navigation, route, form, updateForm }) {
   const isOffline = useIsOffline();
   const catchErrors = useErrorDialog();
   const publishVessel = usePublishing();
-  const { errors, firstError, saveVessel } = useVesselSaving(form, surveyId);
+  const { errors, firstError: formError, saveVessel } = useVesselSaving(form, surveyId);
+  const { invalidNames, setFieldInvalid } = useInvalidFields();
+  const firstError =
+    invalidNames.length > 0 ? `Correct or clear: ${invalidNames.join(', ')}` : formError;
   const leaveScreen = useVesselFormGuard(form);
   const hasImo = getFormImo(form) !== null;
 
@@ -42,7 +46,7 @@ export function VesselEditorScreen({ navigation, route, form, updateForm }) {
   const sections = (
     <>
       <SectionLinks form={form} errors={errors} />
-      <OptionalParticulars form={form} updateForm={updateForm} />
+      <OptionalParticulars onInvalidChange={setFieldInvalid} form={form} updateForm={updateForm} />
     </>
   );
 
