@@ -1,6 +1,7 @@
 export { auditTable } from './audit/auditTable.js';
 export { buildRows } from './columns/buildRows.js';
 export { chooseColumns } from './columns/chooseColumns.js';
+export { findImplausibleColumns } from './columns/plausibility.js';
 export {
   LCF_CONVENTIONS,
   convertPrintedLcf,

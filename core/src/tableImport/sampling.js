@@ -13,11 +13,11 @@ export function calculateFiniteMedian(values) {
 }
 
 /**
- * The median of `measure(firstIndex, secondIndex)` over pairs of rows a quarter of the table
- * apart. The distance suppresses rounding error, and the median suppresses misread cells.
+ * The median of `measure(firstIndex, secondIndex)` over pairs of rows that are `lagShare` of the
+ * table apart. The distance suppresses rounding error, and the median suppresses misread cells.
  */
-export function calculatePairMedian(rowCount, measure) {
-  const lag = Math.max(1, Math.floor(rowCount / 4));
+export function calculatePairMedian(rowCount, measure, lagShare = 0.25) {
+  const lag = Math.max(1, Math.floor(rowCount * lagShare));
   return calculateFiniteMedian(
     Array.from({ length: rowCount - lag }, (_, index) => measure(index, index + lag)),
   );

@@ -127,7 +127,7 @@ function findLcfByValues(columns, hull) {
     // The remaining column may be the LCB of an LCF that resembles KB over these drafts.
     const [remaining] = withoutKm;
     const isItsLcf = (lcf) => lcf !== remaining && isLcbOf(remaining.sample, lcf.sample, hull);
-    return [...positions.filter(isItsLcf), remaining];
+    return [remaining, ...positions.filter(isItsLcf)];
   }
   const varying = withoutKm.filter(({ sample }) => !isCoefficientLike(sample, hull));
   const pairedWithLcb = varying.filter((lcf) =>

@@ -98,9 +98,12 @@ export function isCoefficientLike(values, { draft }) {
 
 /** Each added layer of displacement is centred on the LCF: d(Δ × LCB) / dΔ = LCF. */
 export function isLcbOf(lcb, lcf, { displacement, length }) {
-  const error = calculatePairMedian(lcb.length, (from, to) => {
+  const measureError = (from, to) => {
     const moment = displacement[to] * lcb[to] - displacement[from] * lcb[from];
     return Math.abs(moment / (displacement[to] - displacement[from]) - (lcf[from] + lcf[to]) / 2);
-  });
-  return error < 0.003 * length;
+  };
+  // Over one page of 1 cm rows, only distant rows differ by more than the LCB's rounding error.
+  return [0.25, 0.7].some(
+    (lagShare) => calculatePairMedian(lcb.length, measureError, lagShare) < 0.003 * length,
+  );
 }
