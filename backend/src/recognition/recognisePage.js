@@ -1,76 +1,76 @@
-import {
-  auditTable,
-  buildRows,
-  chooseColumns,
-  formatNumber,
-  HYDRO_COLUMN_NAMES,
-} from '@quartermean/core';
+import { formatNumber, HYDRO_COLUMN_NAMES, MIN_TABLE_ROWS } from '@quartermean/core';
 import { decodeImage, flattenLighting } from './image/preprocessing.js';
 import { findGrid } from './layout/grid.js';
 import { locatePage } from './layout/pageLocation.js';
 import { calculateRowBox } from './layout/rowBox.js';
-import { readColumnSamples } from './values/columnSamples.js';
+import { describeMissingColumns, SKIPPED_BLOCK_NOTICE } from './result/notices.js';
+import { assembleRows } from './result/rowAssembly.js';
+import { identifyColumns } from './values/columnIdentification.js';
+import { readSignNotes } from './values/signNoteReading.js';
 import { readChosenColumns } from './values/tableReading.js';
 
-export async function recognisePage(
-  imageBuffer,
-  { ocr, lbp = null, columnChoice: userChoice, debug = {} },
-) {
-  const image = await flattenLighting(await decodeImage(imageBuffer));
-  const { page, rotation } = await locatePage(image, ocr);
-  const empty = {
-    rows: [],
-    lcfPrinted: null,
-    columns: [],
-    columnChoice: null,
-    notices: [],
-    image: { rotation },
-  };
-  const grid = page && (await findGrid(page, ocr));
-  Object.assign(debug, { page, grid });
-  if (!grid || grid.rows.length < 2) return empty;
-  const { columns, decimalMark } = await readColumnSamples(page, grid, ocr);
-  const context = { notes: grid.notes, lbp };
-  const { columnChoice, unresolved } = userChoice
-    ? { columnChoice: userChoice, unresolved: [] }
-    : chooseColumns(columns, context);
-  Object.assign(debug, { columns, unresolved });
-  if (!columnChoice) return empty;
-  const { rowIndexes, cells, formats } = await readChosenColumns(
+const NO_TABLE = { rows: [], lcfPrinted: null, columns: [], columnChoice: null, notices: [] };
+
+function describeColumn({ header, values, decimals, hasDirectionLetters }) {
+  const formatValue = (value) =>
+    hasDirectionLetters
+      ? `${formatNumber(Math.abs(value), decimals)} ${value < 0 ? 'A' : 'F'}`
+      : formatNumber(value, decimals);
+  return { header, samples: values.filter((value) => value !== null).map(formatValue) };
+}
+
+/**
+ * Whether a row may hold cells of different drafts. A second draft or TPC column suggests an
+ * unseparated block. Blank opposite corners suggest columns that are one line out of step.
+ */
+function mayMixRows({ rows }, unresolved) {
+  const areCornersBlank = (topIndex, bottomIndex) =>
+    rows[0].at(topIndex).isBlank && rows.at(-1).at(bottomIndex).isBlank;
+  const hasSecondBlock = unresolved.includes('draft') || unresolved.includes('tpc');
+  return hasSecondBlock || areCornersBlank(0, -1) || areCornersBlank(-1, 0);
+}
+
+async function readTable(page, { ocr, lbp = null, columnChoice: requestedChoice }) {
+  const grid = await findGrid(page, ocr);
+  if (!grid || grid.rows.length < MIN_TABLE_ROWS) return NO_TABLE;
+
+  const { status, columnChoice, unresolved, samples, decimalMark } = await identifyColumns(
     page,
-    { grid, columnChoice, decimalMark },
+    { grid, lbp, columnChoice: requestedChoice },
     ocr,
   );
-  const full = [];
-  for (const name of HYDRO_COLUMN_NAMES)
-    full[columnChoice[name]] = {
-      header: grid.headers[columnChoice[name]],
-      values: cells[name].map(({ value }) => value),
-      hasDirectionLetters: formats[name].hasDirectionLetters,
-    };
-  const built = buildRows(full, columnChoice, context);
-  debug.cells = cells;
-  const rows = built.rows
-    .map((row, index) => ({
-      ...row,
-      doubtful: HYDRO_COLUMN_NAMES.filter(
-        (name) => cells[name][index].isDoubtful || unresolved.includes(name),
-      ),
-      box: calculateRowBox(page, grid.rows[rowIndexes[index]]),
-    }))
-    .filter((row) => HYDRO_COLUMN_NAMES.every((name) => Number.isFinite(row[name])))
-    .sort((first, second) => first.draft - second.draft);
-  for (const { draft, column } of auditTable(rows))
-    for (const row of rows)
-      if (row.draft === draft && !row.doubtful.includes(column)) row.doubtful.push(column);
-  return {
-    ...empty,
-    ...built,
-    rows,
-    columnChoice,
-    columns: columns.map(({ header, values, decimals }) => ({
-      header,
-      samples: values.map((value) => formatNumber(value, decimals)),
-    })),
+  const columns = samples.map(describeColumn);
+  if (status === 'missing') {
+    return { ...NO_TABLE, columns, notices: [describeMissingColumns(unresolved)] };
+  }
+  if (!columnChoice) return NO_TABLE;
+
+  const table = {
+    columns: await readChosenColumns(page, { grid, columnChoice, decimalMark }, ocr),
+    boxes: grid.rows.map((cells) => calculateRowBox(page, cells)),
+    uncertainNames: mayMixRows(grid, unresolved) ? HYDRO_COLUMN_NAMES : unresolved,
   };
+  const notes = await readSignNotes(
+    page,
+    { noteRegions: grid.noteRegions, columns: table.columns, lbp },
+    ocr,
+  );
+  const { rows, lcfPrinted, notices } = assembleRows(table, { notes, lbp });
+  if (rows.length === 0) return NO_TABLE;
+  if (grid.isIncomplete) notices.push(SKIPPED_BLOCK_NOTICE);
+  return { rows, lcfPrinted, columns, columnChoice, notices };
+}
+
+/**
+ * Reads the hydrostatic table in a picture. docs/recognition.md describes the result.
+ *
+ * @param {Uint8Array} imageBuffer
+ * @param {{ ocr: object, lbp?: number, columnChoice?: object }} options
+ * @throws {InputError} if the picture is damaged, or `columnChoice` names a column that it lacks
+ */
+export async function recognisePage(imageBuffer, options) {
+  const image = await flattenLighting(await decodeImage(imageBuffer));
+  const { page, rotation } = await locatePage(image, options.ocr);
+  const table = page ? await readTable(page, options) : NO_TABLE;
+  return { ...table, image: { rotation } };
 }

@@ -1,4 +1,4 @@
-import { measureOverlap, uniteSpans } from './inkProfile.js';
+import { measureOverlap, uniteSpans } from './spans.js';
 import { MAX_CHARACTER_GAP } from './textLines.js';
 
 /**

@@ -1,10 +1,14 @@
 import { findMaxBy } from '../arrays.js';
-import { measureOverlap, uniteSpans } from './inkProfile.js';
+import { measureOverlap, uniteSpans } from './spans.js';
 
 // Lengths are in digit heights.
 const MAX_HEADER_HEIGHT = 12;
 const MAX_HEADER_LINE_SPACING = 4.5;
-const MIN_GUTTER_WIDTH = 0.7;
+const MAX_HEADER_WORD_LENGTH = 11;
+const MAX_HEADER_LENGTH = 16;
+const MIN_GUTTER_WIDTH = 0.35;
+const MIN_WORD_OVERLAP = 0.3;
+const RULE_PATTERN = /^[-=_. ]*$/;
 /** Numbers are usually right-aligned under a centred header, which then lies to their left. */
 const LEFTWARD_DISTANCE_FACTOR = 3;
 /** Words that occur in titles and notes, and never in a header that spans several columns. */
@@ -46,18 +50,13 @@ function splitAtGutters(box, columns, digitHeight) {
   return parts;
 }
 
-/** Widens a detected box to its ink, and hides the rules beside it. */
+/** Fits a detected box to the words that it touches, other than a dashed rule. */
 function fitToInk(box, line) {
-  const { left, right } = uniteSpans([
-    box,
-    ...line.marks.filter((mark) => measureOverlap(mark, box) > 0),
-  ]);
-  return {
-    left,
-    right,
-    y: box.y,
-    marks: line.marks.filter((mark) => measureOverlap(mark, box) > 0),
-  };
+  const words = line.words.filter(
+    (word) => measureOverlap(word, box) > MIN_WORD_OVERLAP * (word.right - word.left),
+  );
+  const span = uniteSpans(words.length > 0 ? words : [box]);
+  return { ...span, y: box.y, marks: line.marks.filter((mark) => measureOverlap(mark, span) > 0) };
 }
 
 /** Returns the regions of `line` with the columns they belong to, or null if it is prose. */
@@ -68,18 +67,26 @@ async function assignLine(page, line, columns, ocr) {
   for (const box of line.boxes.map((other) => fitToInk(other, line))) {
     if (measureOverlap(box, tableSpan) < -margin) continue;
     const coveredColumns = findCoveredColumns(box, columns);
-    if (coveredColumns.length <= 1) {
-      assignments.push({ region: box, columns: [findNearestColumn(box, columns)] });
-      continue;
+    const length = (box.right - box.left) / page.digitHeight;
+    if (length > MAX_HEADER_WORD_LENGTH || coveredColumns.length > 1) {
+      const [{ text }] = await ocr.readText(page, [box]);
+      if (RULE_PATTERN.test(text)) continue;
+      if (PROSE_PATTERN.test(text)) return null;
     }
-    const [{ text }] = await ocr.readText(page, [box]);
-    const parts = splitAtGutters(box, coveredColumns, page.digitHeight);
-    if (PROSE_PATTERN.test(text) || (!parts && coveredColumns.length > 2)) return null;
-    if (parts)
-      parts.forEach((region, index) =>
-        assignments.push({ region, columns: [coveredColumns[index]] }),
+
+    const parts =
+      coveredColumns.length > 1 && splitAtGutters(box, coveredColumns, page.digitHeight);
+    if (parts) {
+      assignments.push(
+        ...parts.map((region, index) => ({ region, columns: [coveredColumns[index]] })),
       );
-    else assignments.push({ region: box, columns: coveredColumns });
+    } else if (length <= MAX_HEADER_LENGTH) {
+      const ownColumns =
+        coveredColumns.length > 0 ? coveredColumns : [findNearestColumn(box, columns)];
+      assignments.push({ region: box, columns: ownColumns });
+    } else {
+      return null;
+    }
   }
   return assignments;
 }
@@ -111,7 +118,7 @@ export async function readHeaders(page, { lines, firstBodyLine, columns }, ocr) 
     readings
       .filter(
         ({ text }, index) =>
-          assignments[index].columns.includes(column) && !/^[-=_. ]*$/.test(text),
+          assignments[index].columns.includes(column) && !RULE_PATTERN.test(text),
       )
       .map(({ text }) => text)
       .join(' '),

@@ -1,13 +1,21 @@
-import { calculateShare } from '../arrays.js';
+import { calculateSum } from '@quartermean/core';
 
-function normaliseLabel(label = '') {
-  return label.toLowerCase().replace(/[^\p{L}\d]/gu, '');
+function listLetterPairs(label) {
+  const letters = [...label.toLowerCase().replace(/[^\p{L}\d]/gu, '')];
+  return new Set(letters.map((letter, index) => (letters[index - 1] ?? '') + letter));
 }
 
-/** Returns the share of `labels` that `otherLabels` repeats at the same index. */
+/** The Dice coefficient of the letter pairs: 1 for equal labels, and 0 for unrelated or empty ones. */
+function calculateSimilarity(firstLabel, secondLabel = '') {
+  const [first, second] = [firstLabel, secondLabel].map(listLetterPairs);
+  const sharedCount = [...first].filter((pair) => second.has(pair)).length;
+  return (2 * sharedCount) / Math.max(first.size + second.size, 1);
+}
+
+/** Returns the mean similarity of each of `labels` to the one at its index in `otherLabels`. */
 export function calculateLabelAgreement(labels, otherLabels) {
-  return calculateShare(
-    labels.map((label) => normaliseLabel(label)),
-    (label, index) => label !== '' && label === normaliseLabel(otherLabels[index]),
+  return (
+    calculateSum(labels.map((label, index) => calculateSimilarity(label, otherLabels[index]))) /
+    labels.length
   );
 }

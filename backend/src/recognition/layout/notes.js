@@ -1,30 +1,28 @@
-import { joinSpans } from './inkProfile.js';
+import { joinSpans, measureOverlap, uniteSpans } from './spans.js';
 
 // Lengths are in digit heights.
 const MAX_WORD_GAP = 4;
 /** About 400 characters. It bounds the time spent on a page that is mostly prose. */
 const MAX_TOTAL_LENGTH = 300;
-/** Brackets and signs need more room than digits, and a box stops short of its first letter. */
-const NOTE_VIEW = { height: 1.9, margin: 1, stretch: 1 };
 
-/** Reads the `lines` nearest to the table, which may state the sign convention of the LCF. */
-export async function readNotes(page, lines, bodyLines, ocr) {
+/** Returns the regions of the phrases on `lines`, nearest to the table first. */
+export function locateNotes({ digitHeight }, lines, bodyLines) {
   const measureDistance = ({ y }) => Math.max(bodyLines[0].y - y, y - bodyLines.at(-1).y);
-  const phrases = lines.flatMap(({ boxes, y }) =>
-    joinSpans(boxes, MAX_WORD_GAP * page.digitHeight).map((span) => ({ ...span, y })),
+  const phrases = lines.flatMap(({ boxes, words }) =>
+    joinSpans(boxes, MAX_WORD_GAP * digitHeight).map((span) => {
+      const isInside = (other) => measureOverlap(span, other) > 0;
+      return {
+        ...uniteSpans([span, ...words.filter(isInside)]),
+        y: (boxes.find(isInside) ?? boxes[0]).y,
+      };
+    }),
   );
 
   let totalLength = 0;
-  const nearestPhrases = phrases
-    .toSorted((first, second) => measureDistance(first) - measureDistance(second))
+  return phrases
+    .sort((first, second) => measureDistance(first) - measureDistance(second))
     .filter(({ left, right }) => {
-      totalLength += (right - left) / page.digitHeight;
+      totalLength += (right - left) / digitHeight;
       return totalLength <= MAX_TOTAL_LENGTH;
     });
-  const readings = await ocr.readText(
-    page,
-    phrases.filter((phrase) => nearestPhrases.includes(phrase)),
-    NOTE_VIEW,
-  );
-  return readings.map(({ text }) => text).join('\n');
 }

@@ -2,7 +2,7 @@ import { solveLeastSquares } from '../leastSquares.js';
 
 const COORDINATE_SCALE_PX = 1000;
 /** Penalties on the constant, linear and quadratic change of the overall slope across lines. */
-const SLOPE_PENALTIES = [1e-6, 1e-5, 1e-3];
+const SLOPE_PENALTIES = [1e-6, 2e-4, 1e-3];
 /** The same for each bend. They keep the lines straight where there is no text to follow. */
 const BEND_PENALTIES = [1e-3, 1e-3, 1e-2];
 /** A pair that is this far off its line has half the weight. */
@@ -16,7 +16,7 @@ const REWEIGHTING_ROUNDS = 3;
  *
  * @returns {(point: object) => number} the offset that makes `across + offset` constant on a line
  */
-export function fitOffsetField(pairs, { centre, bendSpacingPx }) {
+export function fitOffsetField(pairs, { centre, bendSpacingPx, stiffness }) {
   const positions = pairs.flat().map(({ along }) => along - centre.along);
   const bends = [];
   const lastPosition = Math.max(...positions) - bendSpacingPx / 2;
@@ -27,7 +27,8 @@ export function fitOffsetField(pairs, { centre, bendSpacingPx }) {
   ) {
     bends.push(bend / COORDINATE_SCALE_PX);
   }
-  const penalties = [...SLOPE_PENALTIES, ...bends.flatMap(() => BEND_PENALTIES)];
+  const bendPenalties = BEND_PENALTIES.map((penalty) => stiffness * penalty);
+  const penalties = [...SLOPE_PENALTIES, ...bends.flatMap(() => bendPenalties)];
 
   function calculateTerms(point) {
     const along = (point.along - centre.along) / COORDINATE_SCALE_PX;
@@ -40,21 +41,31 @@ export function fitOffsetField(pairs, { centre, bendSpacingPx }) {
     return terms;
   }
 
-  const equations = pairs.map(([first, second]) => {
-    const secondTerms = calculateTerms(second);
-    const terms = calculateTerms(first).map((term, index) => term - secondTerms[index]);
-    return { terms, target: second.across - first.across, weight: 1 };
-  });
+  let coefficients = penalties.map(() => 0);
+  const getOffset = (point) =>
+    calculateTerms(point).reduce((sum, term, index) => sum + term * coefficients[index], 0);
 
-  let coefficients;
-  const evaluateTerms = (terms) =>
-    terms.reduce((sum, term, index) => sum + term * coefficients[index], 0);
-  for (let round = 0; round < REWEIGHTING_ROUNDS; round += 1) {
-    coefficients = solveLeastSquares(equations, penalties);
-    for (const equation of equations) {
-      const residual = evaluateTerms(equation.terms) - equation.target;
-      equation.weight = 1 / (1 + (residual / OUTLIER_SCALE_PX) ** 2);
-    }
+  function createEquation([first, second], isWeighted) {
+    const residual = first.across + getOffset(first) - second.across - getOffset(second);
+    // The terms are taken on the current line. Taken at the noisy points themselves, they would
+    // reward a field that shrinks the noise by squeezing the page.
+    const firstTerms = calculateTerms({ along: first.along, across: first.across - residual / 2 });
+    const secondTerms = calculateTerms({
+      along: second.along,
+      across: second.across + residual / 2,
+    });
+    return {
+      terms: firstTerms.map((term, index) => term - secondTerms[index]),
+      target: second.across - first.across,
+      weight: isWeighted ? 1 / (1 + (residual / OUTLIER_SCALE_PX) ** 2) : 1,
+    };
   }
-  return (point) => evaluateTerms(calculateTerms(point));
+
+  for (let round = 0; round < REWEIGHTING_ROUNDS; round += 1) {
+    coefficients = solveLeastSquares(
+      pairs.map((pair) => createEquation(pair, round > 0)),
+      penalties,
+    );
+  }
+  return getOffset;
 }

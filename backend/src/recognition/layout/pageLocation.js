@@ -1,8 +1,9 @@
-import { calculateMedian, calculateSum } from '@quartermean/core';
-import { calculateShare, sampleEvenly } from '../arrays.js';
+import { calculateMedian } from '@quartermean/core';
 import { rotateImage } from '../image/preprocessing.js';
 import { dewarpPage } from './dewarping.js';
+import { looksSideways, measureOrientation } from './orientation.js';
 import { measureTextMetrics } from './textMetrics.js';
+import { removeTextureBoxes } from './textureFilter.js';
 
 /**
  * @typedef {object} Page an upright picture with its text in page coordinates (see dewarpPage)
@@ -14,23 +15,17 @@ import { measureTextMetrics } from './textMetrics.js';
  * @property {number} paperBrightness
  */
 
-const DETECTION_SIDE_PX = 1120;
 /** The smallest table has two rows of five numbers. */
 const MIN_BOX_COUNT = 10;
 /** Far above 14 columns of 100 rows. It bounds the work on a picture of a fine pattern. */
 const MAX_BOX_COUNT = 3000;
-/** Only a box this many times longer than thick shows which way its text runs. */
-const MIN_ELONGATION = 2;
-const ORIENTATION_SAMPLE_COUNT = 8;
-/** In digit heights. */
-const MAX_ORIENTATION_SAMPLE_LENGTH = 5;
+/** Below this, the other axis is tried as well. See measureOrientation. */
+const MIN_LEGIBILITY = 3;
 
-function isSideways(boxes) {
-  const elongatedBoxes = boxes.filter((box) => box.length > MIN_ELONGATION * box.thickness);
-  return calculateShare(elongatedBoxes, (box) => Math.abs(box.angle) > Math.PI / 4) > 0.5;
-}
+function createPage(image, allBoxes) {
+  const detectedBoxes = removeTextureBoxes(image, allBoxes);
+  if (detectedBoxes.length < MIN_BOX_COUNT || detectedBoxes.length > MAX_BOX_COUNT) return null;
 
-function createPage(image, detectedBoxes) {
   const { boxes, toImagePoint } = dewarpPage(image, detectedBoxes);
   const thickness = calculateMedian(detectedBoxes.map((box) => box.thickness));
   const { centreOffset, ...metrics } = measureTextMetrics(
@@ -45,26 +40,14 @@ function createPage(image, detectedBoxes) {
   };
 }
 
-/** Reads a few words both ways up, and compares the model's confidence. */
-async function isUpsideDown(page, ocr) {
-  const words = page.boxes.filter(
-    ({ left, right }) => right - left > MIN_ELONGATION * page.digitHeight,
-  );
-  const maxLength = MAX_ORIENTATION_SAMPLE_LENGTH * page.digitHeight;
-  const regions = sampleEvenly(
-    words.toSorted((first, second) => first.left - second.left),
-    ORIENTATION_SAMPLE_COUNT,
-  ).map((box) => ({
-    ...box,
-    right: Math.min(box.right, box.left + maxLength),
-  }));
-  const measureLegibility = async (view) => {
-    const readings = await ocr.readText(page, regions, view);
-    return calculateSum(
-      readings.map(({ text, getAlternatives }) => text.length * getAlternatives()[0].probability),
-    );
-  };
-  return (await measureLegibility({ isUpsideDown: true })) > (await measureLegibility({}));
+async function detectText(sourceImage, rotation, ocr) {
+  const image = rotation === 0 ? sourceImage : await rotateImage(sourceImage, rotation);
+  return { rotation, image, boxes: await ocr.detectTextBoxes(image) };
+}
+
+async function evaluateDetection({ rotation, image, boxes }, ocr) {
+  const page = createPage(image, boxes);
+  return { rotation, page, legibility: 0, ...(page && (await measureOrientation(page, ocr))) };
 }
 
 /**
@@ -74,23 +57,16 @@ async function isUpsideDown(page, ocr) {
  *   rules out a table; `rotation` is the turn applied, in clockwise degrees
  */
 export async function locatePage(image, ocr) {
-  async function detectAtRotation(rotation) {
-    const rotatedImage = rotation === 0 ? image : await rotateImage(image, rotation);
-    return {
-      rotation,
-      image: rotatedImage,
-      boxes: await ocr.detectTextBoxes(rotatedImage, DETECTION_SIDE_PX),
-    };
+  const unrotated = await detectText(image, 0, ocr);
+  let best = null;
+  for (const rotation of looksSideways(unrotated.boxes) ? [90, 0] : [0, 90]) {
+    const detection = rotation === 0 ? unrotated : await detectText(image, rotation, ocr);
+    const candidate = await evaluateDetection(detection, ocr);
+    if (!best || candidate.legibility > best.legibility) best = candidate;
+    if (best.legibility >= MIN_LEGIBILITY) break;
   }
-  const buildResult = ({ rotation, image: rotatedImage, boxes }) => {
-    const mayHoldTable = boxes.length >= MIN_BOX_COUNT && boxes.length <= MAX_BOX_COUNT;
-    return { rotation, page: mayHoldTable ? createPage(rotatedImage, boxes) : null };
-  };
+  if (!best.isUpsideDown) return { page: best.page, rotation: best.rotation };
 
-  const detection = await detectAtRotation(0);
-  const result = buildResult(isSideways(detection.boxes) ? await detectAtRotation(90) : detection);
-  if (result.page && (await isUpsideDown(result.page, ocr))) {
-    return buildResult(await detectAtRotation(result.rotation + 180));
-  }
-  return result;
+  const upright = await detectText(image, best.rotation + 180, ocr);
+  return { page: createPage(upright.image, upright.boxes), rotation: upright.rotation };
 }

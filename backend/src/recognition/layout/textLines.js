@@ -1,8 +1,9 @@
 import { calculateMedian } from '@quartermean/core';
-import { joinSpans, measureOverlap, scanInk, uniteSpans } from './inkProfile.js';
+import { scanInk } from './inkProfile.js';
+import { joinSpans, measureOverlap, uniteSpans } from './spans.js';
 
 /**
- * @typedef {import('./inkProfile.js').Span} Span
+ * @typedef {import('./spans.js').Span} Span
  * @typedef {{ y: number, boxes: Span[], words: Span[], marks: Span[], rules: Span[] }} TextLine
  */
 

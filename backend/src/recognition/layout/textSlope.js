@@ -11,9 +11,9 @@ const MIN_GRADIENT = 24;
 /** Dithers the rows, because at slope 0 all pixels would otherwise fall exactly on their bins. */
 const DITHER_STEP = 0.618;
 
-function collectEdges({ data, width, height }, box, halfWidth, halfHeight) {
+function collectEdges({ data, width, height }, centre, halfWidth, halfHeight) {
   const edges = [];
-  const [centreX, centreY] = [Math.round(box.x), Math.round(box.y)];
+  const [centreX, centreY] = [Math.round(centre.x), Math.round(centre.y)];
   const [left, right] = [
     Math.max(0, centreX - halfWidth),
     Math.min(width - 1, centreX + halfWidth),
@@ -33,14 +33,14 @@ function collectEdges({ data, width, height }, box, halfWidth, halfHeight) {
 }
 
 /**
- * Returns dy/dx of the text around `box`: the slope along which the tops and bottoms of the
+ * Returns dy/dx of the text around `centre`: the slope along which the tops and bottoms of the
  * characters line up best. The detection model's own angles are biased towards the horizontal.
  */
-export function measureTextSlope(image, box) {
-  const thickness = Math.min(box.thickness, MAX_THICKNESS_PX);
+export function measureTextSlope(image, centre, boxThickness) {
+  const thickness = Math.min(boxThickness, MAX_THICKNESS_PX);
   const halfWidth = Math.round(WINDOW_HALF_WIDTH * thickness);
   const halfHeight = Math.round(WINDOW_HALF_HEIGHT * thickness);
-  const edges = collectEdges(image, box, halfWidth, halfHeight);
+  const edges = collectEdges(image, centre, halfWidth, halfHeight);
   if (edges.length === 0) return 0;
 
   const centreBin = halfWidth + halfHeight;

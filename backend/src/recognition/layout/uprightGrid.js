@@ -4,7 +4,7 @@ import { locateCells } from './cellRegions.js';
 import { readHeaders } from './headers.js';
 import { calculateLabelAgreement } from './labels.js';
 
-const MIN_HEADER_AGREEMENT = 0.4;
+const MIN_HEADER_AGREEMENT = 0.5;
 const MIN_VALUE_AGREEMENT = 0.75;
 /** How much a quantity may change from the top of one block to the top of the next. */
 const MAX_VALUE_RATIO = 2;
@@ -51,6 +51,6 @@ export async function buildUprightGrid(page, { lines, bodyLines, columns }, ocr)
     headers: headers.slice(0, blockWidth),
     rows,
     tableLines: [...headerLines, ...bodyLines],
-    skippedBlockCount: 0,
+    isIncomplete: false,
   };
 }

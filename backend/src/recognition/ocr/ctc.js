@@ -4,8 +4,11 @@
  * repeated in consecutive frames counts once and a blank separates true repeats.
  *
  * @typedef {{ characters: string[], classIndexes: number[][] }} Alphabet index 0 is the blank
- * @typedef {{ text: string, confidence: number, frames: Float32Array[], alphabet: Alphabet }} Reading
  */
+
+const BEAM_WIDTH = 16;
+/** Paths this much less probable than the best cannot change a decision. */
+const MIN_RELATIVE_PROBABILITY = 2e-4;
 
 const BLANK = '';
 const PRINTABLE_ASCII = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index));
@@ -53,7 +56,9 @@ export function createAlphabets(dictionaryText) {
 /** Restricts one frame of class probabilities to `alphabet`, and normalises it. */
 export function projectFrame(classProbabilities, { classIndexes }) {
   const frame = new Float32Array(classIndexes.length);
-  let total = Number.MIN_VALUE;
+  // A frame with no character of the alphabet becomes a blank.
+  frame[0] = Number.EPSILON;
+  let total = 0;
   classIndexes.forEach((members, index) => {
     for (const classIndex of members) frame[index] += classProbabilities[classIndex];
     total += frame[index];
@@ -73,9 +78,6 @@ export function decodeGreedily(frames, { characters }) {
   return text;
 }
 
-const BEAM_WIDTH = 24;
-const MIN_CHARACTER_PROBABILITY = 1e-4;
-
 /**
  * Prefix beam search: the most probable texts, each summed over all of its paths.
  *
@@ -85,10 +87,11 @@ export function decodeAlternatives(frames, { characters }) {
   // A beam is a text and the character of its last frame, which a repeat would merge into.
   let beams = [{ text: '', lastIndex: 0, probability: 1 }];
   for (const frame of frames) {
+    const minProbability = MIN_RELATIVE_PROBABILITY * beams[0].probability;
     const extensions = [];
     frame.forEach((characterProbability, index) => {
-      if (characterProbability < MIN_CHARACTER_PROBABILITY) return;
       for (const { text, lastIndex, probability } of beams) {
+        if (probability * characterProbability < minProbability) break;
         extensions.push({
           text: index === lastIndex ? text : text + characters[index],
           lastIndex: index,

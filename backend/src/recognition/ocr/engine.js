@@ -49,8 +49,7 @@ export async function loadEngine({ threadCount }) {
           readRegions(page, regions, { runModel: bindSession(recognitionSession), alphabet, view }),
         );
       return {
-        detectTextBoxes: (image, maxSidePx) =>
-          detectTextBoxes(image, { runModel: bindSession(detectionSession), maxSidePx }),
+        detectTextBoxes: (image) => detectTextBoxes(image, bindSession(detectionSession)),
         readText: bindAlphabet(alphabets.text),
         readNumbers: bindAlphabet(alphabets.number),
       };

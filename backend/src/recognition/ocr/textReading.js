@@ -11,7 +11,7 @@ const MAX_BATCH_WIDTH_PX = 900;
  * How a region is presented to the model. `height` and `margin` are in digit heights, and `stretch`
  * scales the width, to which the inference time is proportional.
  */
-const DEFAULT_VIEW = { height: 1.7, margin: 0.4, stretch: 0.8, isUpsideDown: false };
+const DEFAULT_VIEW = { height: 2, margin: 0.2, stretch: 0.9, isUpsideDown: false };
 
 function calculateCropWidth({ left, right }, digitHeight, view) {
   const length = (right - left) / digitHeight + 2 * view.margin;
@@ -65,9 +65,10 @@ function decodeOutput({ data, dims }, cropIndex, alphabet) {
     const start = (cropIndex * frameCount + frameIndex) * classCount;
     return projectFrame(data.subarray(start, start + classCount), alphabet);
   });
+  let alternatives;
   return {
     text: decodeGreedily(frames, alphabet).trim(),
-    getAlternatives: () => decodeAlternatives(frames, alphabet),
+    getAlternatives: () => (alternatives ??= decodeAlternatives(frames, alphabet)),
   };
 }
 

@@ -7,32 +7,43 @@ import { predictFromNeighbours } from './trend.js';
 /**
  * @typedef {object} CellDecision
  * @property {number|null} value null if the cell can be neither read nor inferred
- * @property {boolean} isLegible a number in the column's format was read
+ * @property {boolean} isLastDigitSure the reading is very clear, or the trend is exact to that digit
  * @property {boolean} isCertain further readings would not change the decision
  * @property {boolean} isDoubtful the user must check the value
  */
 
 /** Limits on a reading's probability, and on its distance from the trend in standard deviations. */
-const CERTAIN = { minProbability: 0.97, maxScore: 2.2 };
+const CERTAIN = { minProbability: 0.9, maxScore: 2.2 };
 const ACCEPTED = { minProbability: 0.6, maxScore: 4.5 };
+const CLEAR_PROBABILITY = 0.97;
 /** The share of all support, from the picture and the trend, that an accepted value must have. */
 const MIN_POSTERIOR = 0.95;
 /** The model is overconfident, so its probabilities are raised to this power. */
 const CALIBRATION_EXPONENT = 0.75;
-/** The probability given to the trend's own value when the model does not offer it. */
-const UNSEEN_PROBABILITY = 1e-4;
+/** The share of the model's uncertainty that goes to the trend's value, if the reading misses it. */
+const TREND_SHARE = 0.05;
 const OPPOSITE_SIGN_ODDS = 0.01;
-/** The likelihood of a value far off the trend: a misprint, which must be reported as printed. */
-const MISPRINT_LIKELIHOOD = 1.1e-3;
+/** A printed value can be off the trend: a little at a knuckle of the hull, or far by a misprint. */
+const KNUCKLE = { maxScore: 12, likelihood: 0.02 };
+const MISPRINT_LIKELIHOOD = 0.01;
 
 function applySign(magnitude, sign) {
   return magnitude === 0 ? 0 : sign * magnitude;
 }
 
+/** The distance of `value` from the trend, in standard deviations. */
 function measureScore(value, prediction) {
   return prediction ? Math.abs(value - prediction.expected) / prediction.deviation : 0;
 }
 
+function calculateLikelihood(score) {
+  return (
+    Math.exp(-(score ** 2) / 2) +
+    (score <= KNUCKLE.maxScore ? KNUCKLE.likelihood : MISPRINT_LIKELIHOOD)
+  );
+}
+
+/** Lists the values that a cell may hold, each with its support from the picture and the trend. */
 function listOptions({ candidates }, { sign, prediction, decimals, isSigned }) {
   const options = candidates.map(({ magnitude, probability }) => ({
     value: applySign(magnitude, sign),
@@ -44,14 +55,15 @@ function listOptions({ candidates }, { sign, prediction, decimals, isSigned }) {
       probability: OPPOSITE_SIGN_ODDS,
     });
   }
-  if (prediction) {
+  const [reading = { value: Infinity, probability: 0 }] = options;
+  if (measureScore(reading.value, prediction) > ACCEPTED.maxScore) {
     options.push({
       value: roundToDecimals(prediction.expected, decimals),
-      probability: UNSEEN_PROBABILITY,
+      probability: TREND_SHARE * Math.max(1 - reading.probability, 0),
     });
   }
   return sumProbabilities(options, ({ value }) => value).map(({ value, probability }) => {
-    const likelihood = Math.exp(-(measureScore(value, prediction) ** 2) / 2) + MISPRINT_LIKELIHOOD;
+    const likelihood = calculateLikelihood(measureScore(value, prediction));
     return { value, support: probability ** CALIBRATION_EXPONENT * likelihood };
   });
 }
@@ -61,8 +73,10 @@ function decideCell(evidence, context) {
   const options = listOptions(evidence, context);
   const chosen = findMaxBy(options, ({ support }) => support);
   const [candidate] = evidence.candidates;
-  if (!candidate)
-    return { value: chosen?.value ?? null, isLegible: false, isCertain: false, isDoubtful: true };
+  if (!candidate) {
+    const value = chosen?.value ?? null;
+    return { value, isLastDigitSure: false, isCertain: false, isDoubtful: true };
+  }
 
   const isAsRead =
     chosen.value === applySign(candidate.magnitude, context.readSign) &&
@@ -75,18 +89,11 @@ function decideCell(evidence, context) {
     measureScore(chosen.value, context.prediction) <= maxScore;
   return {
     value: chosen.value,
-    isLegible: candidate.isRegular,
+    isLastDigitSure:
+      candidate.probability >= CLEAR_PROBABILITY ||
+      context.prediction?.deviation < 0.5 * 10 ** -context.decimals,
     isCertain: meetsLimits(CERTAIN) && candidate.isRegular && context.prediction !== null,
     isDoubtful: !meetsLimits(ACCEPTED),
-    debug: {
-      c: evidence.candidates
-        .slice(0, 3)
-        .map((c) => c.magnitude + ':' + c.probability.toFixed(3))
-        .join(' '),
-      s: evidence.sign,
-      p: context.prediction,
-      posterior,
-    },
   };
 }
 

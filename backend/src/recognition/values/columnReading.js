@@ -1,13 +1,14 @@
+import { calculateShare } from '../arrays.js';
 import { combineReadings } from './cellEvidence.js';
 import { decideColumn } from './cellDecision.js';
+import { WIDE_VIEW } from './formatReading.js';
 
 /** Slower views of a cell, whose errors differ from each other's and from the first reading's. */
-const SECOND_VIEWS = [
-  { height: 1.7, margin: 0.9, stretch: 1.25 },
-  { height: 2.1, margin: 0.6, stretch: 1.2 },
-];
-/** Bounds the time spent on an illegible page. Cells past it keep one reading and stay doubtful. */
-const MAX_SECOND_READINGS = 60;
+const SECOND_VIEWS = [{ height: 1.5, margin: 0.15, stretch: 0.85 }, WIDE_VIEW];
+/** Bounds the time spent on an illegible column. */
+const MAX_SECOND_READINGS = 80;
+/** A column with more doubtful cells is so blurred that it may hide small errors in the rest. */
+const MAX_DOUBTFUL_SHARE = 0.15;
 
 /**
  * Reads one column, and then reads each uncertain cell again in other views.
@@ -35,9 +36,14 @@ export async function readColumn(page, column, ocr) {
     );
     uncertainIndexes.forEach((cellIndex, index) => readingLists[cellIndex].push(readings[index]));
   }
-  return decideCells().map((decision, index) =>
-    uncertainIndexes.length === MAX_SECOND_READINGS && !uncertainIndexes.includes(index)
-      ? { ...decision, isDoubtful: !decision.isCertain }
-      : decision,
-  );
+
+  const decisions = decideCells();
+  const isBlurred =
+    uncertainIndexes.length === MAX_SECOND_READINGS ||
+    calculateShare(decisions, ({ isDoubtful }) => isDoubtful) > MAX_DOUBTFUL_SHARE;
+  if (!isBlurred) return decisions;
+  return decisions.map((decision) => ({
+    ...decision,
+    isDoubtful: decision.isDoubtful || !decision.isLastDigitSure,
+  }));
 }

@@ -1,28 +1,32 @@
 import { sampleEvenly } from '../arrays.js';
-import { findColumnFormat, findDecimalMark, parseCellText } from './numberText.js';
-
-/** Enough for core's column choice to outvote one misread row. */
-const SAMPLE_ROW_COUNT = 6;
+import { combineReadings } from './cellEvidence.js';
+import { findDecimalMark } from './columnFormat.js';
+import { readColumnFormat } from './formatReading.js';
 
 /**
- * Reads a few rows of every column, so that only the five chosen columns need reading in full.
+ * Reads `rowCount` evenly spaced rows of every column of `grid`, in each of `views`.
  *
- * @returns {Promise<{ columns: object[], decimalMark: string }>} `columns` are core's SourceColumns
+ * @returns {Promise<{ samples: object[], decimalMark: string }>} `samples` are core's SourceColumns
  */
-export async function readColumnSamples(page, grid, ocr) {
-  const sampleRows = sampleEvenly(grid.rows, SAMPLE_ROW_COUNT);
+export async function readColumnSamples(page, grid, { rowCount, views }, ocr) {
+  const sampleRows = sampleEvenly(grid.rows, rowCount);
   const texts = (await ocr.readNumbers(page, sampleRows.flat())).map(({ text }) => text);
   const decimalMark = findDecimalMark(texts);
 
-  const columns = grid.headers.map((header, columnIndex) => {
-    const columnTexts = texts.filter((_, index) => index % grid.headers.length === columnIndex);
-    const format = findColumnFormat(columnTexts, decimalMark);
-    return {
-      header,
-      values: columnTexts.map((text) => parseCellText(text, format)),
-      hasDirectionLetters: format.hasDirectionLetters,
-      decimals: format.decimals,
-    };
-  });
-  return { columns, decimalMark };
+  const samples = [];
+  for (const [index, header] of grid.headers.entries()) {
+    const regions = sampleRows.map((cells) => cells[index]);
+    const format = await readColumnFormat(page, regions, decimalMark, ocr);
+    const readingsByView = [];
+    for (const view of views) readingsByView.push(await ocr.readNumbers(page, regions, view));
+    const values = regions.map((_, rowIndex) => {
+      const { candidates, sign } = combineReadings(
+        readingsByView.map((readings) => readings[rowIndex]),
+        format,
+      );
+      return candidates.length > 0 ? (sign || 1) * candidates[0].magnitude : null;
+    });
+    samples.push({ header, values, ...format });
+  }
+  return { samples, decimalMark };
 }

@@ -1,19 +1,6 @@
-import { calculateMedian } from '@quartermean/core';
-import { calculateShare, findMostCommon } from '../arrays.js';
-
-/**
- * @typedef {object} ColumnFormat
- * @property {number} decimals
- * @property {boolean} isAmbiguous the only mark has three digits after it, so may be a separator
- * @property {boolean} hasDirectionLetters
- * @property {number} digitCount the typical number of digits in a cell
- */
-
 // Groups: sign or direction letter, digits with marks between them, direction letter.
 const NUMBER_PATTERN = /^[.,]?([-+FA]?)[-.,]?(\d+(?:[-.,]{1,2}\d+)*)[-.,]?([FA]?)[.,]?$/;
-const GROUP_LENGTH = 3;
-/** Blur hides most decimal marks but never adds any, so a few sightings are enough. */
-const MIN_MARKED_SHARE = 0.15;
+export const GROUP_LENGTH = 3;
 
 /**
  * Splits a text read with the number alphabet. Returns null if it is not a number.
@@ -35,37 +22,12 @@ export function tokeniseNumber(text) {
   };
 }
 
-function tokeniseAll(texts) {
-  return texts.map(tokeniseNumber).filter((token) => token !== null);
-}
-
-/** Returns '.' or ',', by a vote of the `texts` whose last mark cannot be a thousands separator. */
-export function findDecimalMark(texts) {
-  const tokens = tokeniseAll(texts).filter(
-    ({ tailLength }) => tailLength > 0 && tailLength !== GROUP_LENGTH,
-  );
-  return calculateShare(tokens, ({ mark }) => mark === ',') > 0.5 ? ',' : '.';
-}
-
-/** @returns {ColumnFormat} by a vote of the `texts` of one column */
-export function findColumnFormat(texts, decimalMark) {
-  const tokens = tokeniseAll(texts);
-  const markedTokens = tokens.filter(({ markCount }) => markCount > 0);
-  const isMarked = markedTokens.length > MIN_MARKED_SHARE * tokens.length;
-  const tailLength = isMarked ? findMostCommon(markedTokens.map((token) => token.tailLength)) : 0;
-
-  const isAmbiguous =
-    tailLength === GROUP_LENGTH &&
-    calculateShare(tokens, ({ digits }) => digits.length <= 2 * GROUP_LENGTH && digits[0] !== '0') >
-      0.5;
-  const isSeparator =
-    isAmbiguous && calculateShare(markedTokens, ({ mark }) => mark === decimalMark) < 0.5;
-  return {
-    decimals: isSeparator ? 0 : tailLength,
-    isAmbiguous,
-    hasDirectionLetters: calculateShare(tokens, ({ sign }) => /[FA]/.test(sign)) > 0.5,
-    digitCount: calculateMedian(tokens.map(({ digits }) => digits.length)),
-  };
+/** Returns a token with its `probability` for each of `alternatives` that is a number. */
+export function tokeniseAlternatives(alternatives) {
+  return alternatives.flatMap(({ text, probability }) => {
+    const token = tokeniseNumber(text);
+    return token ? [{ ...token, probability }] : [];
+  });
 }
 
 /**

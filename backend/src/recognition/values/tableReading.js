@@ -1,69 +1,79 @@
 import { calculateMedian, HYDRO_COLUMN_NAMES } from '@quartermean/core';
 import { readColumn } from './columnReading.js';
-import { evaluateToken, findColumnFormat, parseCellText, tokeniseNumber } from './numberText.js';
+import { readColumnFormat } from './formatReading.js';
+import { GROUP_LENGTH, parseCellText, tokeniseNumber } from './numberText.js';
 
 /** A line with fewer numbers among its five cells is not filled in from its neighbours. */
 const MIN_LEGIBLE_CELL_COUNT = 3;
-/** The only columns that reach a thousand. Both exceed the TPC in any ship. */
-const LARGE_COLUMN_NAMES = ['displacement', 'mtc'];
-
-function mapColumns(getValue) {
-  return Object.fromEntries(HYDRO_COLUMN_NAMES.map((name) => [name, getValue(name)]));
-}
+/** The only quantities that reach a thousand, each with a multiple of TPC that any ship exceeds. */
+const MIN_TPC_MULTIPLES = { displacement: 10, mtc: 3 };
+const UNREAD_CELL = { value: null, isDoubtful: true };
 
 /** Settles "12,345" by the size of its quantity, because blur makes commas and points alike. */
-function findFormats(texts, decimalMark) {
-  const formats = mapColumns((name) => {
-    const format = findColumnFormat(texts[name], decimalMark);
-    return format.isAmbiguous ? { ...format, decimals: 3 } : format;
-  });
-  const getMedian = (name) =>
-    calculateMedian(texts[name].map((text) => parseCellText(text, formats[name]) ?? 0));
-  for (const name of LARGE_COLUMN_NAMES) {
-    const minRatio = name === 'displacement' ? 10 : 3;
-    if (formats[name].isAmbiguous && getMedian(name) < minRatio * getMedian('tpc'))
-      formats[name].decimals = 0;
-  }
-  return formats;
+function resolveAmbiguousFormat(name, columns) {
+  const assumeDecimalMark = ({ format }) =>
+    format.isAmbiguous ? { ...format, decimals: GROUP_LENGTH } : format;
+  const calculateTypicalValue = (column) =>
+    calculateMedian(
+      column.texts.map((text) => parseCellText(text, assumeDecimalMark(column)) ?? 0),
+    );
+
+  const column = columns[name];
+  const isTooSmall =
+    name in MIN_TPC_MULTIPLES &&
+    calculateTypicalValue(column) < MIN_TPC_MULTIPLES[name] * calculateTypicalValue(columns.tpc);
+  return column.format.isAmbiguous && isTooSmall
+    ? { ...column.format, decimals: 0 }
+    : assumeDecimalMark(column);
 }
 
-function isLegible(text, format) {
+function isLegible(text, { digitCount }) {
   const token = tokeniseNumber(text);
-  return (
-    token !== null &&
-    (token.markCount > 0 || Math.abs(token.digits.length - format.digitCount) <= 1)
-  );
+  return token !== null && (token.markCount > 0 || Math.abs(token.digits.length - digitCount) <= 1);
 }
 
 /**
  * Reads the five chosen columns of `grid` in full.
  *
- * @returns {Promise<{ rowIndexes: number[], cells: object, formats: object }>} the indexes of the
- *   legible rows of `grid`, and by column name their CellDecisions and the ColumnFormat
+ * @returns {Promise<object>} core's SourceColumn for each column name, plus `cells`: a
+ *   CellDecision for each row of `grid`. The values of an illegible row are null.
  */
 export async function readChosenColumns(page, { grid, columnChoice, decimalMark }, ocr) {
-  const regions = mapColumns((name) => grid.rows.map((row) => row[columnChoice[name]]));
-  const texts = {};
+  const columns = {};
   for (const name of HYDRO_COLUMN_NAMES) {
-    texts[name] = (await ocr.readNumbers(page, regions[name])).map(({ text }) => text);
+    const regions = grid.rows.map((cells) => cells[columnChoice[name]]);
+    const texts = (await ocr.readNumbers(page, regions)).map(({ text }) => text);
+    columns[name] = {
+      regions,
+      texts,
+      format: await readColumnFormat(page, regions, decimalMark, ocr),
+    };
   }
-  const formats = findFormats(texts, decimalMark);
+  const countLegibleCells = (index) =>
+    Object.values(columns).filter(({ texts, format }) => isLegible(texts[index], format)).length;
   const rowIndexes = [...grid.rows.keys()].filter(
-    (index) =>
-      HYDRO_COLUMN_NAMES.filter((name) => isLegible(texts[name][index], formats[name])).length >=
-      MIN_LEGIBLE_CELL_COUNT,
+    (index) => countLegibleCells(index) >= MIN_LEGIBLE_CELL_COUNT,
   );
 
-  // Drafts, which are read first, follow the row number. The other columns follow the draft.
-  const cells = {};
+  // Drafts, which come first, are a function of the row index; the rest are functions of the draft.
+  let positions = rowIndexes;
+  const results = {};
   for (const name of HYDRO_COLUMN_NAMES) {
-    const column = {
-      regions: rowIndexes.map((index) => regions[name][index]),
-      positions: name === 'draft' ? rowIndexes : cells.draft.map(({ value }) => value ?? 0),
-      format: formats[name],
-      isSigned: name === 'lcf',
+    const format = resolveAmbiguousFormat(name, columns);
+    const regions = rowIndexes.map((index) => columns[name].regions[index]);
+    const cells = await readColumn(
+      page,
+      { regions, positions, format, isSigned: name === 'lcf' },
+      ocr,
+    );
+    if (name === 'draft') positions = cells.map(({ value }) => value ?? 0);
+    const decisions = grid.rows.map((_, index) => cells[rowIndexes.indexOf(index)] ?? UNREAD_CELL);
+    results[name] = {
+      header: grid.headers[columnChoice[name]],
+      values: decisions.map(({ value }) => value),
+      hasDirectionLetters: format.hasDirectionLetters,
+      cells: decisions,
     };
-    cells[name] = await readColumn(page, column, ocr);
   }
-  return { rowIndexes, cells, formats };
+  return results;
 }

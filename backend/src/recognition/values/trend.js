@@ -4,9 +4,12 @@ import { solveLeastSquares } from '../leastSquares.js';
 
 /** @typedef {{ expected: number, deviation: number }} Prediction a value and its standard error */
 
-const NEIGHBOUR_COUNT = 8;
+const NEIGHBOUR_COUNT = 10;
 const MIN_NEIGHBOUR_COUNT = 4;
-const PARABOLA_PENALTIES = [1e-12, 1e-12, 1e-12];
+/** A parabola misses the end rows of a coarse table, but a cubic needs more points. */
+const MIN_CUBIC_NEIGHBOUR_COUNT = 8;
+/** Keeps the fit solvable when drafts repeat. */
+const PENALTY = 1e-12;
 /** The standard deviation of rounding error, in units of the last digit. */
 const ROUNDING_DEVIATION = Math.sqrt(1 / 12);
 /** Converts a median absolute deviation to a standard deviation. */
@@ -15,7 +18,7 @@ const MEDIAN_TO_DEVIATION = 1.48;
 const OUTLIER_SCORE = 4;
 const MAX_OUTLIER_SHARE = 0.3;
 
-/** Fits a parabola to the nearest of `points` other than `target`, and evaluates it there. */
+/** Fits a polynomial to the nearest of `points` other than `target`, and evaluates it there. */
 function fitNeighbours(target, points) {
   const measureDistance = ({ position }) => Math.abs(position - target.position);
   const neighbours = points
@@ -26,11 +29,15 @@ function fitNeighbours(target, points) {
 
   const scale = measureDistance(neighbours.at(-1)) || 1;
   const origin = neighbours[0].value;
-  const equations = neighbours.map(({ position, value }) => {
-    const x = (position - target.position) / scale;
-    return { terms: [1, x, x * x], target: value - origin };
-  });
-  const coefficients = solveLeastSquares(equations, PARABOLA_PENALTIES);
+  const powers = neighbours.length >= MIN_CUBIC_NEIGHBOUR_COUNT ? [0, 1, 2, 3] : [0, 1, 2];
+  const penalties = powers.map(() => PENALTY);
+  const calculateTerms = (position) =>
+    powers.map((power) => ((position - target.position) / scale) ** power);
+  const equations = neighbours.map(({ position, value }) => ({
+    terms: calculateTerms(position),
+    target: value - origin,
+  }));
+  const coefficients = solveLeastSquares(equations, penalties);
   const squaredErrors = equations.map(
     (equation) =>
       (calculateSum(equation.terms.map((term, index) => term * coefficients[index])) -
@@ -39,8 +46,11 @@ function fitNeighbours(target, points) {
   );
   // The pull that a value at `target` would have on the fit; near 1 where the fit extrapolates.
   const [leverage] = solveLeastSquares(
-    [...equations.map(({ terms }) => ({ terms, target: 0 })), { terms: [1, 0, 0], target: 1 }],
-    PARABOLA_PENALTIES,
+    [
+      ...equations.map(({ terms }) => ({ terms, target: 0 })),
+      { terms: calculateTerms(target.position), target: 1 },
+    ],
+    penalties,
   );
   return {
     expected: origin + coefficients[0],

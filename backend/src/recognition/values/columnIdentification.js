@@ -1,0 +1,52 @@
+import { chooseColumns, InputError } from '@quartermean/core';
+import { readColumnSamples } from './columnSamples.js';
+import { WIDE_VIEW } from './formatReading.js';
+
+/** Six rows outvote one misread row. The larger sample is read only if they settle nothing. */
+const SAMPLINGS = [
+  { rowCount: 6, views: [{}] },
+  { rowCount: 11, views: [{}, WIDE_VIEW] },
+];
+
+/** Physics cannot tell these from a moulded displacement or an LCB that stands alone. */
+const NAMES_WITH_LOOKALIKES = ['displacement', 'lcf'];
+
+/** Runs core's column choice. If that fails, it runs without the headers, which may be misread. */
+function chooseFromSamples(samples, lbp) {
+  const byHeaders = chooseColumns(samples, { lbp });
+  if (byHeaders.status !== 'missing') return byHeaders;
+
+  const byValues = chooseColumns(
+    samples.map((sample) => ({ ...sample, header: '' })),
+    { lbp },
+  );
+  if (!byValues.columnChoice) return byHeaders;
+  const guessedNames = byHeaders.unresolved.filter((name) => NAMES_WITH_LOOKALIKES.includes(name));
+  return { ...byValues, unresolved: [...byValues.unresolved, ...guessedNames] };
+}
+
+function acceptChoice(columnChoice, samples) {
+  if (Math.max(...Object.values(columnChoice)) >= samples.length) {
+    throw new InputError(`The page has only ${samples.length} columns to choose from.`);
+  }
+  return { status: 'chosen', columnChoice, unresolved: [] };
+}
+
+/**
+ * Identifies the five columns from a few rows, so that the others need not be read in full. A
+ * `columnChoice` made by the user is taken as it is.
+ *
+ * @returns the results of readColumnSamples and of core's chooseColumns, merged
+ */
+export async function identifyColumns(page, { grid, lbp, columnChoice }, ocr) {
+  let result;
+  for (const sampling of SAMPLINGS) {
+    const { samples, decimalMark } = await readColumnSamples(page, grid, sampling, ocr);
+    const choice = columnChoice
+      ? acceptChoice(columnChoice, samples)
+      : chooseFromSamples(samples, lbp);
+    result = { ...choice, samples, decimalMark };
+    if (result.status === 'chosen') break;
+  }
+  return result;
+}
