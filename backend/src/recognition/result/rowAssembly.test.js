@@ -43,13 +43,16 @@ it('marks a cell that the audit doubts, without changing it', () => {
   });
 });
 
-it.each(HYDRO_COLUMN_NAMES)(
-  'doubts the whole %s column if it has lost its decimal mark',
-  (name) => {
-    const { rows } = assembleLines(ROWS.map((row) => ({ ...row, [name]: 1000 * row[name] })));
-    expect(rows.filter(({ doubtful }) => doubtful.includes(name))).toHaveLength(ROWS.length);
-  },
-);
+it.each([
+  ['draft', 10],
+  ['displacement', 10],
+  ['tpc', 100],
+  ['lcf', 1000],
+  ['mtc', 10],
+])('doubts the whole %s column if it has lost its decimal mark', (name, factor) => {
+  const { rows } = assembleLines(ROWS.map((row) => ({ ...row, [name]: factor * row[name] })));
+  expect(rows.filter(({ doubtful }) => doubtful.includes(name))).toHaveLength(ROWS.length);
+});
 
 it('doubts the whole of a column that was guessed', () => {
   expect(assembleLines(ROWS, ['lcf']).rows.map(({ doubtful }) => doubtful)).toEqual(
