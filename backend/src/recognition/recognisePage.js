@@ -34,7 +34,7 @@ async function readTable(page, { ocr, lbp = null, columnChoice: requestedChoice 
   const grid = await findGrid(page, ocr);
   if (!grid || grid.rows.length < MIN_TABLE_ROWS) return NO_TABLE;
 
-  const { status, columnChoice, unresolved, samples, decimalMark } = await identifyColumns(
+  const { status, columnChoice, unresolved, samples, groupSeparator } = await identifyColumns(
     page,
     { grid, lbp, columnChoice: requestedChoice },
     ocr,
@@ -46,7 +46,7 @@ async function readTable(page, { ocr, lbp = null, columnChoice: requestedChoice 
   if (!columnChoice) return NO_TABLE;
 
   const table = {
-    columns: await readChosenColumns(page, { grid, columnChoice, decimalMark }, ocr),
+    columns: await readChosenColumns(page, { grid, columnChoice, groupSeparator }, ocr),
     boxes: grid.rows.map((cells) => calculateRowBox(page, cells)),
     uncertainNames: mayMixRows(grid, unresolved) ? HYDRO_COLUMN_NAMES : unresolved,
   };

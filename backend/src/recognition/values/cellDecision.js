@@ -57,9 +57,14 @@ function listOptions({ candidates }, { sign, prediction, decimals, isSigned }) {
   }
   const [reading = { value: Infinity, probability: 0 }] = options;
   if (measureScore(reading.value, prediction) > ACCEPTED.maxScore) {
+    const value = roundToDecimals(prediction.expected, decimals);
+    // Where trailing zeros are not printed, "10" among tenths looks like 1.0 without its mark.
+    const hasSameDigits = value === Math.round(reading.value * 10 ** decimals);
     options.push({
-      value: roundToDecimals(prediction.expected, decimals),
-      probability: TREND_SHARE * Math.max(1 - reading.probability, 0),
+      value,
+      probability: hasSameDigits
+        ? reading.probability
+        : TREND_SHARE * Math.max(1 - reading.probability, 0),
     });
   }
   return sumProbabilities(options, ({ value }) => value).map(({ value, probability }) => {

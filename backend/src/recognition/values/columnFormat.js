@@ -29,12 +29,19 @@ function isMarked({ markCount }) {
   return markCount > 0;
 }
 
-/** Returns '.' or ',', by a vote of the `texts` whose last mark cannot be a thousands separator. */
-export function findDecimalMark(texts) {
+/**
+ * Returns the thousands separator of a page: the mark that is not its decimal mark, or null if its
+ * large numbers have none. Only those `texts` vote whose last mark must be a decimal mark.
+ */
+export function findGroupSeparator(texts) {
   const tokens = texts
     .map(tokeniseNumber)
     .filter((token) => token && isMarked(token) && token.tailLength !== GROUP_LENGTH);
-  return calculateShare(tokens, ({ mark }) => mark === ',') > 0.5 ? ',' : '.';
+  const largeTokens = tokens.filter(
+    ({ digits, tailLength }) => digits.length - tailLength > GROUP_LENGTH,
+  );
+  if (largeTokens.length > 0 && largeTokens.every(({ markCount }) => markCount === 1)) return null;
+  return calculateShare(tokens, ({ mark }) => mark === ',') > 0.5 ? '.' : ',';
 }
 
 /** Returns the probability that the median cell has a point or a comma. */
@@ -59,7 +66,7 @@ function findDecimals(markedTokens) {
  * @param {{ text: string, probability: number }[][]} alternativeLists one for each cell of a column
  * @returns {ColumnFormat} by their weighted vote
  */
-export function findColumnFormat(alternativeLists, decimalMark) {
+export function findColumnFormat(alternativeLists, groupSeparator) {
   const tokens = tokeniseAlternatives(alternativeLists.flat());
   const markedTokens = tokens.filter(isMarked);
   const decimals =
@@ -70,7 +77,7 @@ export function findColumnFormat(alternativeLists, decimalMark) {
   const mayBeGrouped = ({ digits }) => digits.length <= 2 * GROUP_LENGTH && digits[0] !== '0';
   const isAmbiguous = decimals === GROUP_LENGTH && measureShare(tokens, mayBeGrouped) > 0.5;
   const isSeparator =
-    isAmbiguous && measureShare(markedTokens, ({ mark }) => mark === decimalMark) < 0.5;
+    isAmbiguous && measureShare(markedTokens, ({ mark }) => mark === groupSeparator) > 0.5;
   return {
     decimals: isSeparator ? 0 : decimals,
     isAmbiguous,

@@ -41,11 +41,11 @@ function acceptChoice(columnChoice, samples) {
 export async function identifyColumns(page, { grid, lbp, columnChoice }, ocr) {
   let result;
   for (const sampling of SAMPLINGS) {
-    const { samples, decimalMark } = await readColumnSamples(page, grid, sampling, ocr);
+    const { samples, groupSeparator } = await readColumnSamples(page, grid, sampling, ocr);
     const choice = columnChoice
       ? acceptChoice(columnChoice, samples)
       : chooseFromSamples(samples, lbp);
-    result = { ...choice, samples, decimalMark };
+    result = { ...choice, samples, groupSeparator };
     if (result.status === 'chosen') break;
   }
   return result;

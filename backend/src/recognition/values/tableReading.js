@@ -38,7 +38,7 @@ function isLegible(text, { digitCount }) {
  * @returns {Promise<object>} core's SourceColumn for each column name, plus `cells`: a
  *   CellDecision for each row of `grid`. The values of an illegible row are null.
  */
-export async function readChosenColumns(page, { grid, columnChoice, decimalMark }, ocr) {
+export async function readChosenColumns(page, { grid, columnChoice, groupSeparator }, ocr) {
   const columns = {};
   for (const name of HYDRO_COLUMN_NAMES) {
     const regions = grid.rows.map((cells) => cells[columnChoice[name]]);
@@ -46,7 +46,7 @@ export async function readChosenColumns(page, { grid, columnChoice, decimalMark 
     columns[name] = {
       regions,
       texts,
-      format: await readColumnFormat(page, regions, decimalMark, ocr),
+      format: await readColumnFormat(page, regions, groupSeparator, ocr),
     };
   }
   const countLegibleCells = (index) =>
