@@ -8,10 +8,15 @@ async function classifyColumn(page, lines, columns, index, ocr) {
   const cells = lines
     .map((line) => locateCells(page, line, columns)[index])
     .filter(({ isBlank }) => !isBlank);
-  const readings = await ocr.readText(page, cells.slice(0, SAMPLE_COUNT));
-  const isCommon = (pattern) => calculateShare(readings, ({ text }) => pattern.test(text)) >= 0.5;
-  if (isCommon(/\d.?\d|^\d$/)) return 'numbers';
-  return isCommon(/[a-z].*[a-z]|\b[mt]3?\b/i) ? 'labels' : 'noise';
+  const samples = cells.slice(0, SAMPLE_COUNT);
+  const isCommon = (pattern, readings) =>
+    calculateShare(readings, ({ text }) => pattern.test(text)) >= 0.5;
+
+  const textReadings = await ocr.readText(page, samples);
+  if (isCommon(/\d.?\d|^\d$/, textReadings)) return 'numbers';
+  // Blurred digits can pass for letters, but letters do not read as a well-formed number.
+  if (isCommon(/^-?\d+[.,]?\d{2,}$/, await ocr.readNumbers(page, samples))) return 'numbers';
+  return isCommon(/[a-z].*[a-z]|\b[mt]3?\b/i, textReadings) ? 'labels' : 'noise';
 }
 
 /**

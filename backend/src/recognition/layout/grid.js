@@ -1,6 +1,7 @@
 import { calculateShare } from '../arrays.js';
 import { classifyColumns } from './columnKinds.js';
 import { findColumnSpans } from './columnSpans.js';
+import { separateUnit } from './labels.js';
 import { locateNotes } from './notes.js';
 import { findBodyLines } from './tableBody.js';
 import { findTextLines } from './textLines.js';
@@ -34,6 +35,7 @@ export async function findGrid(page, ocr) {
   );
   return {
     ...grid,
+    headers: grid.headers.map(separateUnit),
     rows: rows.filter(
       (cells) => calculateShare(cells, ({ isBlank }) => !isBlank) > MIN_FILLED_SHARE,
     ),

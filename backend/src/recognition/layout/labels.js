@@ -19,3 +19,12 @@ export function calculateLabelAgreement(labels, otherLabels) {
     labels.length
   );
 }
+
+/**
+ * Restores the space before a unit, which the model often drops.
+ *
+ * @example separateUnit('DISPL. S.W.t') // 'DISPL. S.W. t'
+ */
+export function separateUnit(label) {
+  return label.replace(/([A-Z.])(t|m[23]?)\b/g, '$1 $2');
+}

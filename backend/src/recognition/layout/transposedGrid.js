@@ -3,6 +3,7 @@ import { findMostCommon } from '../arrays.js';
 import { locateCells } from './cellRegions.js';
 import { findColumnSpans } from './columnSpans.js';
 import { calculateLabelAgreement } from './labels.js';
+import { measureOverlap, uniteSpans } from './spans.js';
 
 const MIN_BLOCK_LINE_COUNT = HYDRO_COLUMN_NAMES.length;
 const MIN_LABEL_AGREEMENT = 0.4;
@@ -24,9 +25,9 @@ function splitLine(line, labelColumn, numbersLeft) {
   const labelWords = line.words.filter(
     ({ right }) => right < numbersLeft && right > labelColumn.left,
   );
-  if (labelWords.length === 0) return [];
-  const label = { left: labelWords[0].left, right: labelWords.at(-1).right, y: line.y };
-  return [{ ...line, label, words: line.words.filter(({ left }) => left > label.right) }];
+  // The detection model can miss a label of one or two letters.
+  const label = { ...uniteSpans(labelWords.length > 0 ? labelWords : [labelColumn]), y: line.y };
+  return { ...line, label, words: line.words.filter(({ left }) => left > label.right) };
 }
 
 /** Builds the grid of a table that has a line for each quantity, in blocks one below another. */
@@ -34,8 +35,8 @@ export async function buildTransposedGrid(page, { lines, bodyLines, columns, lab
   // A last block of one or two drafts has too few numbers on a line to be among `bodyLines`.
   const labelledLines = lines
     .slice(lines.indexOf(bodyLines[0]))
-    .flatMap((line) => splitLine(line, labelColumns[0], columns[0].left))
-    .filter(({ words }) => words.length > 0);
+    .map((line) => splitLine(line, labelColumns[0], columns[0].left))
+    .filter(({ words }) => words.some((word) => measureOverlap(word, uniteSpans(columns)) > 0));
   const readings = await ocr.readText(
     page,
     labelledLines.map(({ label }) => label),
