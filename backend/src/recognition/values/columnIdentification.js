@@ -25,6 +25,21 @@ function chooseFromSamples(samples, lbp) {
   return { ...byValues, unresolved: [...byValues.unresolved, ...guessedNames] };
 }
 
+/** Takes an ambiguous mark as a thousands separator. A space between digits can read as a point. */
+function assumeGroupSeparator(sample) {
+  if (!sample.isAmbiguous) return sample;
+  const scaleValue = (value) => value && Math.round(value * 10 ** sample.decimals);
+  return { ...sample, values: sample.values.map(scaleValue), decimals: 0 };
+}
+
+function chooseInterpretation(samples, lbp) {
+  const results = [samples, samples.map(assumeGroupSeparator)].map((variant) => ({
+    ...chooseFromSamples(variant, lbp),
+    samples: variant,
+  }));
+  return results.find(({ columnChoice }) => columnChoice) ?? results[0];
+}
+
 function acceptChoice(columnChoice, samples) {
   if (Math.max(...Object.values(columnChoice)) >= samples.length) {
     throw new InputError(`The page has only ${samples.length} columns to choose from.`);
@@ -44,8 +59,8 @@ export async function identifyColumns(page, { grid, lbp, columnChoice }, ocr) {
     const { samples, groupSeparator } = await readColumnSamples(page, grid, sampling, ocr);
     const choice = columnChoice
       ? acceptChoice(columnChoice, samples)
-      : chooseFromSamples(samples, lbp);
-    result = { ...choice, samples, groupSeparator };
+      : chooseInterpretation(samples, lbp);
+    result = { samples, groupSeparator, ...choice };
     if (result.status === 'chosen') break;
   }
   return result;
