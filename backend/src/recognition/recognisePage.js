@@ -2,7 +2,7 @@ import { formatNumber, HYDRO_COLUMN_NAMES, MIN_TABLE_ROWS } from '@quartermean/c
 import { decodeImage, flattenLighting } from './image/preprocessing.js';
 import { findGrid } from './layout/grid.js';
 import { locatePage } from './layout/pageLocation.js';
-import { calculateRowBox } from './layout/rowBox.js';
+import { locateRow } from './layout/rowLocation.js';
 import { describeMissingColumns, SKIPPED_BLOCK_NOTICE } from './result/notices.js';
 import { assembleRows } from './result/rowAssembly.js';
 import { identifyColumns } from './values/columnIdentification.js';
@@ -47,7 +47,7 @@ async function readTable(page, { ocr, lbp = null, columnChoice: requestedChoice 
 
   const table = {
     columns: await readChosenColumns(page, { grid, columnChoice, groupSeparator }, ocr),
-    boxes: grid.rows.map((cells) => calculateRowBox(page, cells)),
+    locations: grid.rows.map((cells) => locateRow(page, cells, columnChoice)),
     uncertainNames: mayMixRows(grid, unresolved) ? HYDRO_COLUMN_NAMES : unresolved,
   };
   const notes = await readSignNotes(

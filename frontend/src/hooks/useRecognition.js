@@ -32,7 +32,7 @@ export function useRecognition({ lbp, onPage }) {
         onUploadProgress,
       });
       if (result.rows.length === 0) {
-        updateState({ status: 'failed', request, error: null });
+        updateState({ status: 'failed', request, error: null, notice: result.notices[0] });
         return;
       }
       const uprightPhoto = await photos.rotatePhoto(photo, result.image.rotation);

@@ -40,6 +40,7 @@ const recognisedRowSchema = z
     lcfAsPrinted: cellSchema.optional(),
     doubtful: z.array(z.string()).default([]),
     box: makeOptional(boxSchema),
+    cellBoxes: z.record(z.string(), boxSchema).optional(),
   })
   .transform((row) => ({ ...row, lcfAsPrinted: row.lcfAsPrinted ?? row.lcf }));
 

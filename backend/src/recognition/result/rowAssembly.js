@@ -26,11 +26,11 @@ function isComplete(row) {
  *
  * @param {object} table
  * @param {object} table.columns by column name, as readChosenColumns returns them
- * @param {object[]} table.boxes one per line of the table
+ * @param {object[]} table.locations one result of locateRow per line of the table
  * @param {string[]} table.uncertainNames the columns whose choice is a guess
  * @param {{ notes: string, lbp: number|null }} context
  */
-export function assembleRows({ columns, boxes, uncertainNames }, context) {
+export function assembleRows({ columns, locations, uncertainNames }, context) {
   const { rows: lines, lcfPrinted, notices } = convertColumns(columns, context);
   const rows = lines.filter(isComplete).sort((first, second) => first.draft - second.draft);
   if (rows.length === 0) return { rows, lcfPrinted: null, notices: [] };
@@ -52,7 +52,7 @@ export function assembleRows({ columns, boxes, uncertainNames }, context) {
       doubtful: HYDRO_COLUMN_NAMES.filter(
         (name) => doubtfulNames.includes(name) || isDoubtful(row, name),
       ),
-      box: boxes[lines.indexOf(row)],
+      ...locations[lines.indexOf(row)],
     })),
     lcfPrinted,
     notices: [

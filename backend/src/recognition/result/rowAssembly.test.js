@@ -20,8 +20,8 @@ function assembleLines(lines, uncertainNames = []) {
     cells: lines.map(() => ({ isDoubtful: false })),
   });
   const columns = Object.fromEntries(HYDRO_COLUMN_NAMES.map((name) => [name, buildColumn(name)]));
-  const boxes = lines.map((_, index) => ({ y: index }));
-  return assembleRows({ columns, boxes, uncertainNames }, { notes: '', lbp: LBP });
+  const locations = lines.map((_, index) => ({ box: { y: index } }));
+  return assembleRows({ columns, locations, uncertainNames }, { notes: '', lbp: LBP });
 }
 
 it('has no doubts or notices for a sound table', () => {

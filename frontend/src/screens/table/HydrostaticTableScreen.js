@@ -95,7 +95,7 @@ export function HydrostaticTableScreen({ route, form, updateForm }) {
             message="Photograph the trim and stability booklet, import a spreadsheet, or type the rows around your drafts."
           />
         }
-        renderAside={(_row, { isWide }) =>
+        renderAside={({ isWide }) =>
           isWide &&
           rows.length > 0 && (
             <ScrollArea>

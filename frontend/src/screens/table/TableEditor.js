@@ -13,7 +13,7 @@ import { TableNavigationBar } from './TableNavigationBar.js';
 
 /**
  * The editable hydrostatic grid, for a vessel's table and for rows under review. `header` and
- * `footer` give way to the cell editor. `renderAside(row, { isWide, isEditing })` adds a pane beside
+ * `footer` give way to the cell editor. `renderAside` adds a pane beside
  * the grid on a wide screen, and below it otherwise.
  */
 export function TableEditor({
@@ -61,7 +61,7 @@ export function TableEditor({
 
   useImperativeHandle(ref, () => ({ appendRow: () => insertRow(rows.length) }));
 
-  const aside = renderAside(selectedRow, { isWide, isEditing });
+  const aside = renderAside({ row: selectedRow, column: selection?.column, isWide, isEditing });
 
   return (
     <>

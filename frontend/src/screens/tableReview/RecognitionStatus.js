@@ -10,7 +10,7 @@ function describeFailure(error) {
 
 /** `alternatives` are the Button props offered when the camera or recognition is not available. */
 export function RecognitionStatus({ recognition, alternatives }) {
-  const { status, progress, request, error } = recognition.state;
+  const { status, progress, request, error, notice } = recognition.state;
 
   if (status === 'working') {
     return (
@@ -35,7 +35,7 @@ export function RecognitionStatus({ recognition, alternatives }) {
       <Banner
         tone="error"
         title="Table not recognised – enter rows manually"
-        message={describeFailure(error)}
+        message={notice ?? describeFailure(error)}
       >
         <ButtonRow buttons={[retryButton, ...alternatives]} />
       </Banner>

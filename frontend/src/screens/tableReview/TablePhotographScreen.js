@@ -64,12 +64,12 @@ export function TablePhotographScreen({ navigation, form, updateForm }) {
       });
   }
 
-  function renderPhoto(row, { isWide, isEditing }) {
+  function renderPhoto({ row, column, isWide, isEditing }) {
     if (!isWide && !(isEditing && row.box)) return null;
     return (
       <PagePhoto
         photo={(pages[row?.pageIndex] ?? lastPage).photo}
-        box={row?.box}
+        box={row?.cellBoxes?.[column] ?? row?.box}
         isStrip={!isWide}
       />
     );

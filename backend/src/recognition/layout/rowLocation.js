@@ -1,11 +1,11 @@
-import { roundToDecimals } from '@quartermean/core';
+import { HYDRO_COLUMN_NAMES, roundToDecimals } from '@quartermean/core';
 
 /** In digit heights. */
 const PADDING = 0.9;
 const FRACTION_DECIMALS = 4;
 
-/** Returns the rectangle around the `cells` of one row, in fractions of the upright picture. */
-export function calculateRowBox({ image, toImagePoint, digitHeight }, cells) {
+/** Returns the rectangle around `cells`, in fractions of the upright picture. */
+function calculateBox({ image, toImagePoint, digitHeight }, cells) {
   const padding = PADDING * digitHeight;
   const corners = cells.flatMap(({ left, right, y }) =>
     [left - padding, right + padding].flatMap((x) => [
@@ -31,4 +31,13 @@ export function calculateRowBox({ image, toImagePoint, digitHeight }, cells) {
     image.height,
   );
   return { x, y, width, height };
+}
+
+/** Returns the `box` of a row of grid `cells`, and the box of each chosen cell by column name. */
+export function locateRow(page, cells, columnChoice) {
+  const entries = HYDRO_COLUMN_NAMES.map((name) => [
+    name,
+    calculateBox(page, [cells[columnChoice[name]]]),
+  ]);
+  return { box: calculateBox(page, cells), cellBoxes: Object.fromEntries(entries) };
 }
