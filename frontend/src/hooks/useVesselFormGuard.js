@@ -27,7 +27,9 @@ export function useVesselFormGuard(form, isEnabled = true) {
     const originalForm = savedVessel
       ? convertVesselToForm(savedVessel)
       : createEmptyForm(form.id, form.imo);
-    const choice = isEqual(form, originalForm) ? 'discard' : await askAboutEdits();
+    const choice = isEqual(vesselForms.getRecord(form.id), originalForm)
+      ? 'discard'
+      : await askAboutEdits();
     if (choice === 'discard') vesselForms.removeRecord(form.id);
     return choice !== null;
   }

@@ -6,6 +6,13 @@ import { colors, commonStyles, spacing } from '../../theme.js';
 import { Figure } from '../Typography.js';
 import { GridRow, calculateRowHeight } from './GridRow.js';
 
+/** One shared value, so that editing a table without notes re-renders only the edited row. */
+const NO_NOTES_BY_INDEX = new Map();
+
+function groupNotesByIndex(notes) {
+  return notes.length > 0 ? groupItems(notes, ({ index }) => index) : NO_NOTES_BY_INDEX;
+}
+
 function calculateOffsets(rowCount, notesByIndex, fontScale) {
   const offsets = new Float64Array(rowCount + 1);
   for (let index = 0; index < rowCount; index += 1) {
@@ -33,11 +40,11 @@ function GridHeader({ columns }) {
  * @param {{ columns: { key, label, unit, width, formatCell, formatCaption? }[],
  *   selection: { index: number, column }|null }} props `notes` are described in lib/tableNotes.js.
  */
-export function Grid({ rows, columns, notes, selection, ...rowProps }) {
+export function Grid({ rows, columns, notes, selection, baseTone, onSelect, onAction }) {
   const { fontScale, isNarrow } = useLayout();
   const listRef = useRef(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
-  const notesByIndex = useMemo(() => groupItems(notes, ({ index }) => index), [notes]);
+  const notesByIndex = useMemo(() => groupNotesByIndex(notes), [notes]);
   const offsets = useMemo(
     () => calculateOffsets(rows.length, notesByIndex, fontScale),
     [rows.length, notesByIndex, fontScale],
@@ -80,6 +87,7 @@ export function Grid({ rows, columns, notes, selection, ...rowProps }) {
         })}
         initialNumToRender={14}
         windowSize={3}
+        strictMode
         keyboardShouldPersistTaps="handled"
         onLayout={handleLayout}
         onScroll={({ nativeEvent }) => (viewportRef.current.offset = nativeEvent.contentOffset.y)}
@@ -92,7 +100,9 @@ export function Grid({ rows, columns, notes, selection, ...rowProps }) {
             selectedColumn={selection?.index === index ? selection.column : null}
             fontScale={fontScale}
             variant={isNarrow ? 'figureSmall' : 'figure'}
-            {...rowProps}
+            baseTone={baseTone}
+            onSelect={onSelect}
+            onAction={onAction}
           />
         )}
       />
