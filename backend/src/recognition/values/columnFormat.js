@@ -9,6 +9,7 @@ import { GROUP_LENGTH, tokeniseAlternatives, tokeniseNumber } from './numberText
  * @property {boolean} isAmbiguous the only mark has three digits after it, so may be a separator
  * @property {boolean} hasDirectionLetters
  * @property {number} digitCount the typical number of digits in a cell
+ * @property {number} typicalMagnitude the median of the cells that show a decimal mark; may be NaN
  */
 
 /** A blurred mark can be this improbable, whereas the model gives an absent one about 0.1%. */
@@ -78,7 +79,11 @@ export function findColumnFormat(alternativeLists, groupSeparator) {
   const isAmbiguous = decimals === GROUP_LENGTH && measureShare(tokens, mayBeGrouped) > 0.5;
   const isSeparator =
     isAmbiguous && measureShare(markedTokens, ({ mark }) => mark === groupSeparator) > 0.5;
+  const magnitudes = markedTokens
+    .filter(({ probability }) => probability > 0.5)
+    .map(({ digits, tailLength }) => Number(digits) / 10 ** tailLength);
   return {
+    typicalMagnitude: calculateMedian(magnitudes),
     decimals: isSeparator ? 0 : decimals,
     isAmbiguous,
     hasDirectionLetters: measureShare(tokens, ({ sign }) => /[FA]/.test(sign)) > 0.5,

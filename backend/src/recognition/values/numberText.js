@@ -1,6 +1,7 @@
 // Groups: sign or direction letter, digits with marks between them, direction letter.
 const NUMBER_PATTERN = /^[.,]?([-+FA]?)[-.,]?(\d+(?:[-.,]{1,2}\d+)*)[-.,]?([FA]?)[.,]?$/;
 export const GROUP_LENGTH = 3;
+const WHOLE_NUMBER_TOLERANCE = 0.75;
 
 /**
  * Splits a text read with the number alphabet. Returns null if it is not a number.
@@ -34,10 +35,16 @@ export function tokeniseAlternatives(alternatives) {
  * Returns the unsigned value of `token`, with a lost decimal mark restored. `isRegular` is false if
  * it has other decimals than its column: a digit was lost, or trailing zeros are not printed.
  */
-export function evaluateToken({ digits, markCount, tailLength }, { decimals, digitCount }) {
+export function evaluateToken(
+  { digits, markCount, tailLength },
+  { decimals, digitCount, typicalMagnitude },
+) {
+  // Where trailing zeros are not printed, "10" among values near 10 has lost no mark.
+  const isWholeNumber = Math.abs(Number(digits) / typicalMagnitude - 1) < WHOLE_NUMBER_TOLERANCE;
   const isRegular =
     markCount === 0
-      ? decimals === 0 || (digits.length > decimals && digits.length > digitCount - decimals)
+      ? decimals === 0 ||
+        (!isWholeNumber && digits.length > decimals && digits.length > digitCount - decimals)
       : tailLength === decimals || tailLength === decimals + GROUP_LENGTH;
   return { magnitude: Number(digits) / 10 ** (isRegular ? decimals : tailLength), isRegular };
 }
