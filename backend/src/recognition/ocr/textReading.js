@@ -1,4 +1,4 @@
-import { renderRectangle, WHITE } from '../image/greyImage.js';
+import { renderRectangle } from '../image/greyImage.js';
 import { decodeAlternatives, decodeGreedily, projectFrame } from './ctc.js';
 
 const MODEL_HEIGHT_PX = 48;
@@ -6,6 +6,9 @@ const FRAME_WIDTH_PX = 8;
 const MAX_CROP_WIDTH_PX = 1600;
 /** Total crop width of one inference. Larger batches overflow the processor's cache. */
 const MAX_BATCH_WIDTH_PX = 900;
+/** Stretching faint print to full contrast amplifies its noise, and the model then reads it worse. */
+const MAX_CONTRAST_GAIN = 1.3;
+const CROP_PAPER_BRIGHTNESS = 215;
 
 /**
  * How a region is presented to the model. `height` and `margin` are in digit heights, and `stretch`
@@ -19,7 +22,7 @@ function calculateCropWidth({ left, right }, digitHeight, view) {
   return Math.min(Math.max(width, MODEL_HEIGHT_PX / 2), MAX_CROP_WIDTH_PX);
 }
 
-/** Renders `region` at `contentWidth`, padded with white to `width`, at full contrast. */
+/** Renders `region` at `contentWidth`, padded with paper to `width`. */
 function renderCrop(page, region, view, contentWidth, width) {
   const { digitHeight, inkBrightness, paperBrightness } = page;
   const left = region.left - view.margin * digitHeight;
@@ -36,12 +39,16 @@ function renderCrop(page, region, view, contentWidth, width) {
 
   const firstColumn = ((region.minLeft ?? left) - left) / pixelSize;
   const endColumn = Math.min(((region.maxRight ?? right) - left) / pixelSize, contentWidth);
-  const gain = WHITE / Math.max(paperBrightness - inkBrightness, 1);
+  const gain = Math.min(
+    MAX_CONTRAST_GAIN,
+    CROP_PAPER_BRIGHTNESS / Math.max(paperBrightness - inkBrightness, 1),
+  );
   const pixels = new Uint8ClampedArray(data.length);
   for (let index = 0; index < data.length; index += 1) {
     const column = index % width;
     const isVisible = column >= firstColumn && column < endColumn;
-    pixels[index] = isVisible ? (data[index] - inkBrightness) * gain : WHITE;
+    pixels[index] =
+      CROP_PAPER_BRIGHTNESS + (isVisible ? (data[index] - paperBrightness) * gain : 0);
   }
   if (view.isUpsideDown) pixels.reverse();
   return { data: pixels, width, height: MODEL_HEIGHT_PX };
