@@ -3,6 +3,7 @@ import { decodeImage, flattenLighting } from './image/preprocessing.js';
 import { findGrid } from './layout/grid.js';
 import { locatePage } from './layout/pageLocation.js';
 import { locateRow } from './layout/rowLocation.js';
+import { MAX_CHARACTER_GAP } from './layout/textLines.js';
 import { describeMissingColumns, SKIPPED_BLOCK_NOTICE } from './result/notices.js';
 import { assembleRows } from './result/rowAssembly.js';
 import { identifyColumns } from './values/columnIdentification.js';
@@ -10,6 +11,9 @@ import { readSignNotes } from './values/signNoteReading.js';
 import { readChosenColumns } from './values/tableReading.js';
 
 const NO_TABLE = { rows: [], lcfPrinted: null, columns: [], columnChoice: null, notices: [] };
+
+/** In digit heights. Blur can narrow a single space between columns to below MAX_CHARACTER_GAP. */
+const BLURRED_CHARACTER_GAP = 0.42;
 
 function describeColumn({ header, values, decimals, hasDirectionLetters }) {
   const formatValue = (value) =>
@@ -30,8 +34,8 @@ function mayMixRows({ rows }, unresolved) {
   return hasSecondBlock || areCornersBlank(0, -1) || areCornersBlank(-1, 0);
 }
 
-async function readTable(page, { ocr, lbp = null, columnChoice: requestedChoice }) {
-  const grid = await findGrid(page, ocr);
+async function readTable(page, characterGap, { ocr, lbp = null, columnChoice: requestedChoice }) {
+  const grid = await findGrid(page, characterGap, ocr);
   if (!grid || grid.rows.length < MIN_TABLE_ROWS) return NO_TABLE;
 
   const { status, columnChoice, unresolved, samples, groupSeparator } = await identifyColumns(
@@ -61,6 +65,13 @@ async function readTable(page, { ocr, lbp = null, columnChoice: requestedChoice 
   return { rows, lcfPrinted, columns, columnChoice, notices };
 }
 
+async function readTableWithRetry(page, options) {
+  const table = await readTable(page, MAX_CHARACTER_GAP, options);
+  if (table.rows.length > 0) return table;
+  const retriedTable = await readTable(page, BLURRED_CHARACTER_GAP, options);
+  return retriedTable.rows.length > 0 ? retriedTable : table;
+}
+
 /**
  * Reads the hydrostatic table in a picture. docs/recognition.md describes the result.
  *
@@ -71,6 +82,6 @@ async function readTable(page, { ocr, lbp = null, columnChoice: requestedChoice 
 export async function recognisePage(imageBuffer, options) {
   const image = await flattenLighting(await decodeImage(imageBuffer));
   const { page, rotation } = await locatePage(image, options.ocr);
-  const table = page ? await readTable(page, options) : NO_TABLE;
+  const table = page ? await readTableWithRetry(page, options) : NO_TABLE;
   return { ...table, image: { rotation } };
 }

@@ -20,8 +20,8 @@ import { buildUprightGrid } from './uprightGrid.js';
 const MIN_FILLED_SHARE = 0.3;
 
 /** @returns {Promise<Grid|null>} null if `page` has no columns of numbers */
-export async function findGrid(page, ocr) {
-  const lines = findTextLines(page);
+export async function findGrid(page, characterGap, ocr) {
+  const lines = findTextLines(page, characterGap);
   const bodyLines = await findBodyLines(page, lines, ocr);
   const spans = await findColumnSpans(page, bodyLines, ocr);
   const { labelColumns, columns } = await classifyColumns(page, bodyLines, spans, ocr);

@@ -32,8 +32,8 @@ function groupBoxes(boxes, tolerancePx) {
   return groups;
 }
 
-/** @returns {TextLine[]} from top to bottom */
-export function findTextLines(page) {
+/** @returns {TextLine[]} from top to bottom. Words end at gaps wider than `characterGap`. */
+export function findTextLines(page, characterGap) {
   const { digitHeight } = page;
   const extent = uniteSpans(page.boxes);
   const left = extent.left - SCAN_MARGIN * digitHeight;
@@ -43,7 +43,7 @@ export function findTextLines(page) {
     .map((boxes) => {
       const y = calculateMedian(boxes.map((box) => box.y));
       const { marks, rules } = scanInk(page, { left, right, y });
-      const words = joinSpans(marks, MAX_CHARACTER_GAP * digitHeight, rules).filter((word) =>
+      const words = joinSpans(marks, characterGap * digitHeight, rules).filter((word) =>
         boxes.some((box) => measureOverlap(box, word) > 0),
       );
       return { y, boxes, words, marks, rules };
