@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/quartermean';
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/quartermean';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const MAINTENANCE_DATABASE = 'postgres';

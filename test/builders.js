@@ -1,6 +1,6 @@
 import { createSurvey, recalculateSurvey, vesselSchema } from '@quartermean/core';
 
-export const TIMESTAMP = '2027-01-08T10:00:00.000Z';
+const TIMESTAMP = '2027-01-08T10:00:00.000Z';
 
 export const SIGNATURE = {
   strokes: [

@@ -5,7 +5,7 @@ import { TANK_KINDS } from '../vessel/tanks.js';
 const NOT_SOUNDED = { volume: null, error: null };
 
 /** Returns the entry of `tank` in `reading`, or the entry of a tank that is not yet sounded. */
-export function getTankEntry(reading, tank) {
+function getTankEntry(reading, tank) {
   return (
     reading.tankEntries?.find(({ tankId }) => tankId === tank.id) ?? {
       tankId: tank.id,

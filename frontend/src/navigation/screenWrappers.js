@@ -18,7 +18,7 @@ function useVisibleRecord(record) {
 
 /** Renders `Component` with the `survey` that the route names, once it is loaded. */
 export function withSurvey(Component) {
-  const MemoisedComponent = memo(Component);
+  const MemoizedComponent = memo(Component);
   return function SurveyLoader(props) {
     const { surveyId } = props.route.params;
     const { record: currentRecord, status } = useRecord(useStores().surveys, surveyId);
@@ -26,7 +26,7 @@ export function withSurvey(Component) {
     const { unlockSurvey } = useSurveyEditor(surveyId);
     return record ? (
       <EditLockContext value={isSigned(record) ? unlockSurvey : null}>
-        <MemoisedComponent key={record.id} {...props} survey={record} />
+        <MemoizedComponent key={record.id} {...props} survey={record} />
       </EditLockContext>
     ) : (
       <RecordFallback title="Survey" status={status} />
@@ -36,12 +36,12 @@ export function withSurvey(Component) {
 
 /** Renders `Component` with the `form` and `updateForm` of the vessel that the route names. */
 export function withVesselForm(Component) {
-  const MemoisedComponent = memo(Component);
+  const MemoizedComponent = memo(Component);
   return function VesselFormLoader(props) {
     const { form: currentForm, status, updateForm } = useVesselForm(props.route.params.vesselId);
     const form = useVisibleRecord(currentForm);
     return form ? (
-      <MemoisedComponent key={form.id} {...props} form={form} updateForm={updateForm} />
+      <MemoizedComponent key={form.id} {...props} form={form} updateForm={updateForm} />
     ) : (
       <RecordFallback title="Vessel" status={status} />
     );
