@@ -6,9 +6,6 @@ const CLEANUP_KEY = 'cleanup';
 /** Cleanup reads every record, so it waits until this many blobs have lost a reference. */
 const CLEANUP_THRESHOLD = 50;
 
-/** Lets a keystroke be drawn before its record is hashed and written. */
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
-
 /**
  * Runs storage writes one at a time. A newer write of a record supersedes one that is still waiting.
  * A failed write is retained for retryWrites, and `error` is set until none remains.
@@ -38,7 +35,7 @@ export function createWriteQueue(repository) {
   /** Resolves to whether the write succeeded. */
   function enqueueWrite(key, write) {
     unfinishedWrites.set(key, write);
-    lastWrite = lastWrite.then(yieldToEventLoop).then(() => runWrite(key));
+    lastWrite = lastWrite.then(() => runWrite(key));
     return lastWrite;
   }
 
