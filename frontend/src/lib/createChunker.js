@@ -1,4 +1,4 @@
-const ROWS_PER_CHUNK = 100;
+const ROWS_PER_CHUNK = 50;
 
 /**
  * Returns a function that splits rows into `{ startIndex, rows }` chunks, each followed by `overlap`

@@ -78,8 +78,9 @@ export function createRecordRepository(keyValueStore) {
 
     const key = getRecordKey(type, record.id);
     const storedBlobKeys = findBlobKeys(await keyValueStore.getItem(key));
+    const storedBlobKeySet = new Set(storedBlobKeys);
     for (const [blobKey, text] of textByBlobKey) {
-      if (!storedBlobKeys.includes(blobKey)) await keyValueStore.setItem(blobKey, text);
+      if (!storedBlobKeySet.has(blobKey)) await keyValueStore.setItem(blobKey, text);
     }
     if (!durableBlobKeys.has(key)) durableBlobKeys.set(key, storedBlobKeys);
     await keyValueStore.setItem(
